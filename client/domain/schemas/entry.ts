@@ -1,0 +1,42 @@
+import * as z from "zod";
+
+import { MAX_PHOTOS_PER_ENTRY } from "../limits";
+import {
+  amountSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  photoRefSchema,
+  timestampSchema,
+} from "./fields";
+
+export const ENTRY_TYPES = ["purchase", "topup", "note", "transfer"] as const;
+export const PARTS = ["essentials", "fun", "later"] as const;
+
+const allocationSchema = z.object({ jarId: idSchema, amountMinor: amountSchema });
+
+export const entrySchema = z.object({
+  id: idSchema,
+  listId: idSchema,
+  type: z.enum(ENTRY_TYPES),
+  amountMinor: amountSchema,
+  date: dateSchema,
+  part: z.enum(PARTS).nullable(),
+  jarId: idSchema.nullable(),
+  fromJarId: idSchema.nullable(),
+  toJarId: idSchema.nullable(),
+  /** Unsigned shares of `amountMinor`, fixed at save time. Mutually exclusive with `jarId`. */
+  allocations: z.array(allocationSchema).nullable(),
+  /** An adjustment changes the remaining amount and never counts as spending. */
+  isAdjustment: z.boolean(),
+  billId: idSchema.nullable(),
+  billDueDate: dateSchema.nullable(),
+  note: noteSchema,
+  photoRefs: z.array(photoRefSchema).max(MAX_PHOTOS_PER_ENTRY),
+  createdAt: timestampSchema,
+});
+
+export type Entry = z.infer<typeof entrySchema>;
+export type Allocation = z.infer<typeof allocationSchema>;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+export type Part = (typeof PARTS)[number];
