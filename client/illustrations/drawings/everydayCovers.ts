@@ -132,8 +132,7 @@ export function drawSneaker(): string {
     <path d="M12 66q19 3 21 24H12Z" fill="${darkPurple}"/>
     <path d="M88 69q21 4 22 22H80q-1-14 8-22Z" fill="${cream}"/>
     ${drawStroke("m51 54 9-5M58 63l8-6M67 70l7-7", cream, 4)}
-    <circle cx="33" cy="62" r="8" fill="${cream}"/>
-    <circle cx="33" cy="62" r="4" fill="${coral}"/>
+    ${drawRoundedShape("m43 58-9 13h7l-2 10 11-14h-8Z", yellow, 1)}
     <rect x="8" y="87" width="105" height="18" rx="8" fill="${cream}"/>
     ${drawStroke("M16 96h89", coral, 3)}
     ${drawHighlight("M18 49v9")}

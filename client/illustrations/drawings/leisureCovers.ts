@@ -130,7 +130,7 @@ export function drawFootball(): string {
     ${drawRoundedShape("m60 48 14 10-5 17H51l-5-17Z", ink, 1.5)}
     ${drawStroke("M60 48V33M74 58l15-5M69 75l9 12M51 75l-9 12M46 58l-15-5", ink, 2.2)}
     ${[0, 72, 144, 216, 288].map(drawFootballPanel).join("")}
-    ${drawShade("M93 35a43 43 0 0 1-61 61q62 2 61-61Z")}
+    ${drawShade("M94 36.7A43 43 0 0 1 33.7 97Q92 95 94 36.7Z")}
     ${drawSparkle(106, 20, 6)}
     ${drawSparkle(11, 34, 4)}
   `;
