@@ -54,7 +54,7 @@ const ILLUSTRATIONS = {
   dog: leisureCovers.drawDog,
   piggyBank: money.drawPiggyBank,
   envelope: money.drawEnvelope,
-  coin: money.drawCoin,
+  coin: money.drawLargeCoin,
   coinStack: money.drawCoinStack,
   banknote: money.drawBanknote,
   wallet: money.drawWallet,

@@ -59,7 +59,7 @@ export function drawBurger(): string {
     <path d="M18 89h84v4q0 14-15 14H33q-15 0-15-14Z" fill="${tan}"/>
     <rect x="13" y="74" width="94" height="18" rx="9" fill="${darkBrown}"/>
     ${drawRoundedShape("M20 73h80L82 85 62 76 42 87Z", yellow, 2)}
-    <rect x="17" y="64" width="86" height="10" rx="5" fill="${red}"/>
+    <rect x="17" y="58" width="86" height="16" rx="5" fill="${red}"/>
     ${drawStroke("M16 61q6 7 13 2t13 0 12 0 13 0 12 0 13 0 12-2", darkGreen, 8)}
     <path d="M16 54c0-23 20-34 44-34s44 11 44 34q0 6-7 6H23q-7 0-7-6Z" fill="${tan}"/>
     ${drawStroke("m50 32 3-1M66 30l3 1M80 37l3 2M59 43h3M43 46l3-1M73 48l3 1M89 49l2 2", cream, 3)}
@@ -87,7 +87,7 @@ export function drawFries(): string {
 export function drawSandwich(): string {
   return `
     ${drawGroundShadow(48)}
-    ${drawStroke("M60 34V10", ink, 2.5)}
+    <path d="M16 48h88v32H16Z" fill="${cream}"/>
     ${drawRoundedShape("m61 10 16 5-16 6Z", red, 1)}
     ${drawRoundedShape("M15 78h90v6L60 102 15 84Z", tan, 5)}
     ${drawRoundedShape("M14 75h92L60 94Z", cream, 3)}
@@ -98,7 +98,7 @@ export function drawSandwich(): string {
     ${drawRoundedShape("m15 43 45-14 45 14v6L60 66 15 49Z", tan, 5)}
     ${drawRoundedShape("m18 42 42-13 42 13-42 15Z", cream, 3)}
     ${drawStroke("M42 41h2M56 48h2M74 43h2M68 36h1", sand, 3)}
-    ${drawStroke("M60 39V22", ink, 2.5)}
+    ${drawStroke("M60 40V9", ink, 2.5)}
     ${drawSparkle(104, 18, 6)}
     ${drawSparkle(16, 22, 4)}
   `;

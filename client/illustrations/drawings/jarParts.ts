@@ -25,7 +25,10 @@ const COIN_CENTERS = [
 
 /** Fills the gaps between the coins of complete rows. Sorted by `minCoinCount`, descending. */
 const ROW_BACKGROUNDS = [
-  { minCoinCount: 13, pathData: "M23 79h74v12c0 11-7 17-18 17H41c-11 0-18-6-18-17Z" },
+  {
+    minCoinCount: 13,
+    pathData: "M23 84q0-6 8-6h58q8 0 8 6v7c0 11-7 17-18 17H41c-11 0-18-6-18-17Z",
+  },
   { minCoinCount: 9, pathData: "M23 88h74v3c0 11-7 17-18 17H41c-11 0-18-6-18-17Z" },
   { minCoinCount: 4, pathData: "M30 99h60q-2 9-11 9H41q-9 0-11-9Z" },
 ];
@@ -45,8 +48,7 @@ export function drawCoinJar(fillRatio: number, lidColor: string): string {
 function drawJarCoins(fillRatio: number): string {
   const coinCount = Math.ceil(Math.max(fillRatio, 0) * COIN_CENTERS.length);
   const background = ROW_BACKGROUNDS.find(({ minCoinCount }) => coinCount >= minCoinCount);
-  // Reversed so that lower coins overlap higher ones.
-  const centers = COIN_CENTERS.slice(0, coinCount).reverse();
+  const centers = COIN_CENTERS.slice(0, coinCount);
 
   return `
     ${background ? `<path d="${background.pathData}" fill="${gold}"/>` : ""}

@@ -60,8 +60,8 @@ export function drawPiggyBank(): string {
 export function drawEnvelope(): string {
   return `
     ${drawGroundShadow(44)}
-    ${drawRoundedShape("m19 56 41-32 41 32v44H19Z", sand, 4)}
-    <g transform="translate(60 46) rotate(-10) scale(0.76)">
+    ${drawRoundedShape("m19 56 41-40 41 40v44H19Z", sand, 4)}
+    <g transform="translate(60 57) rotate(-8) scale(0.76)">
       ${drawBanknoteShape()}
     </g>
     <path d="m15 55 45 28 45-28v45q0 8-8 8H23q-8 0-8-8Z" fill="${cream}"/>
@@ -73,7 +73,7 @@ export function drawEnvelope(): string {
   `;
 }
 
-export function drawCoin(): string {
+export function drawLargeCoin(): string {
   return `
     ${drawGroundShadow(32)}
     <circle cx="60" cy="64" r="42" fill="${gold}"/>
@@ -204,19 +204,25 @@ export function drawEmptyJar(): string {
 
 export function drawThreeJars(): string {
   return `
-    ${drawGroundShadow(54)}
-    <g transform="translate(22 3) scale(0.63)">
-      ${drawCoinJar(1, darkPurple)}
-    </g>
-    ${drawShade("M39 48h42v16q-2 7-10 7H48q-8 0-9-7Z")}
-    <g transform="translate(-8 40) scale(0.63)">
+    ${drawGroundShadow(56)}
+    <g transform="translate(-9 49.5) scale(0.54)">
       ${drawCoinJar(0.65, red)}
     </g>
-    <g transform="translate(52 40) scale(0.63)">
+    <g transform="translate(64 49.5) scale(0.54)">
       ${drawCoinJar(0.3, darkGreen)}
     </g>
-    ${drawSparkle(103, 24, 6)}
-    ${drawSparkle(17, 28, 4)}
+    ${drawShade("M32 74q0-8 6-10h44q6 2 6 10v34H32Z")}
+    <g transform="translate(21 38) scale(0.65)">
+      ${drawCoinJar(1, darkPurple)}
+    </g>
+    ${drawHeartShape(21, 81, 6, red)}
+    ${drawStarShape(60, 73, 8, darkPurple)}
+    <circle cx="99" cy="81" r="5" fill="${green}"/>
+    ${drawCoin(23, 42, 8)}
+    ${drawCoin(60, 29, 10)}
+    ${drawCoin(97, 42, 8)}
+    ${drawSparkle(90, 17, 6)}
+    ${drawSparkle(33, 19, 4)}
   `;
 }
 

@@ -7,7 +7,8 @@ import {
   drawStroke,
 } from "./primitives";
 
-const { brown, coral, cream, darkBrown, darkPurple, gold, ink, peach, red, tan, yellow } = PALETTE;
+const { brown, coral, cream, darkBrown, darkPurple, gold, ink, peach, purple, red, tan, yellow } =
+  PALETTE;
 
 export function drawPerson(): string {
   return `
@@ -33,10 +34,12 @@ export function drawPerson(): string {
 export function drawFriends(): string {
   return `
     ${drawGroundShadow(54)}
-    <path d="M40 36a20 21 0 0 1 40 0l3 26H37Z" fill="${darkBrown}"/>
-    <path d="M36 108V74q0-18 18-18h12q18 0 18 18v34Z" fill="${cream}"/>
-    <rect x="55" y="48" width="10" height="14" rx="5" fill="${tan}"/>
-    <g transform="translate(60 37)">
+    <circle cx="45" cy="23" r="8" fill="${darkBrown}"/>
+    <circle cx="75" cy="23" r="8" fill="${darkBrown}"/>
+    <path d="M36 108V77q0-18 18-18h12q18 0 18 18v31Z" fill="${cream}"/>
+    ${drawStroke("M42 75h36M42 85h36M42 95h36", purple, 3.5)}
+    <rect x="55" y="51" width="10" height="14" rx="5" fill="${tan}"/>
+    <g transform="translate(60 40)">
       ${drawFace(tan)}
       <path d="M-17-2q0-17 17-17T17-2Q6-4 2-11-4-3-17-2Z" fill="${darkBrown}"/>
     </g>

@@ -15,10 +15,10 @@ const {
   cream,
   darkBrown,
   darkGreen,
+  darkPurple,
   ink,
   lightYellow,
-  mint,
-  plum,
+  pink,
   red,
   sky,
   tan,
@@ -29,13 +29,15 @@ export function drawMarketStall(): string {
   return `
     ${drawGroundShadow(48)}
     ${drawStroke("M21 40v66M99 40v66", darkBrown, 5)}
-    <circle cx="33" cy="72" r="7" fill="${red}"/>
-    <circle cx="46" cy="72" r="7" fill="${red}"/>
-    <circle cx="39.5" cy="63" r="7" fill="${red}"/>
-    <path d="M39 57q1-6 8-5-1 6-8 5Z" fill="${darkGreen}"/>
-    <rect x="62" y="57" width="14" height="21" rx="4" fill="${cream}"/>
-    <rect x="64" y="65" width="10" height="11" rx="2" fill="${yellow}"/>
-    <rect x="80" y="62" width="12" height="16" rx="3" fill="${mint}"/>
+    <circle cx="41" cy="60" r="6.5" fill="${coral}"/>
+    <circle cx="34" cy="70" r="6.5" fill="${red}"/>
+    <circle cx="48" cy="70" r="6.5" fill="${red}"/>
+    <path d="M41 55q1-6 8-5-1 6-8 5Z" fill="${darkGreen}"/>
+    <circle cx="69" cy="63" r="7" fill="${cream}"/>
+    <circle cx="85" cy="63" r="7" fill="${pink}"/>
+    <path d="M62 65h14l-2 11H64ZM78 65h14l-2 11H80Z" fill="${darkPurple}"/>
+    <circle cx="69" cy="55" r="2.5" fill="${red}"/>
+    <circle cx="85" cy="55" r="2.5" fill="${red}"/>
     <rect x="17" y="79" width="86" height="25" rx="3" fill="${brown}"/>
     ${drawStroke("M21 92h78", darkBrown, 1.8)}
     <rect x="12" y="75" width="96" height="8" rx="4" fill="${yellow}"/>
@@ -119,13 +121,13 @@ export function drawSchool(): string {
 export function drawMountainFlag(): string {
   return `
     ${drawGroundShadow(52)}
-    ${drawRoundedShape("m62 105 27-48 23 48Z", plum, 3)}
-    ${drawRoundedShape("m89 56 7 15-7-2-8 2Z", cream, 2.5)}
+    ${drawRoundedShape("m62 105 27-48 23 48Z", darkPurple, 3)}
+    ${drawRoundedShape("m89 57 6.7 14-6.7-2-7.9 2Z", cream, 3.2)}
     ${drawStroke("M52 42V9", ink, 3.5)}
     ${drawRoundedShape("M55 10h28l-7 8 7 8H55Z", yellow, 1.5)}
     ${drawRoundedShape("M9 105 52 41l43 64Z", ink, 3)}
     ${drawRoundedShape("m52 41 15 22-8-3-7 8-7-8-8 3Z", cream, 3)}
-    ${drawStroke("m42 103 5-2M54 98l5-2M61 90l-4-2M50 85l-2-3", yellow, 2.8)}
+    ${drawStroke("M36 104q38-7 24-13t-12-9q1-2 6-4", yellow, 3)}
     ${drawSparkle(20, 34, 6)}
     ${drawSparkle(102, 34, 4)}
   `;

@@ -120,7 +120,7 @@ export function drawStopwatch(): string {
 export function drawScales(): string {
   return `
     ${drawGroundShadow(34)}
-    ${drawStroke("M60 24v78M25 37l70-12", ink, 6)}
+    ${drawStroke("M60 30v72M25 37l70-12", ink, 6)}
     <path d="M37 108q0-12 14-12h18q14 0 14 12Z" fill="${ink}"/>
     ${drawStroke("M25 38 9 76M25 38l16 38M95 26 79 62M95 26l16 36", cream, 2.2)}
     ${drawCoin(25, 67, 10)}
@@ -136,12 +136,12 @@ export function drawScales(): string {
 export function drawPieChart(): string {
   return `
     ${drawGroundShadow(36)}
-    ${drawRoundedShape("M55 66V27a39 39 0 0 0-27.6 66.6Z", cream, 1.5)}
-    ${drawRoundedShape("M57 70 31 96a39 39 0 0 0 65-26Z", ink, 1.5)}
-    ${drawRoundedShape("M64 59V17a42 42 0 0 1 42 42Z", yellow, 1.5)}
-    <circle cx="81" cy="43" r="7" fill="none" stroke="${gold}" stroke-width="3"/>
-    ${drawHeartShape(37, 60, 8, coral)}
-    ${drawStarShape(65, 88, 8, mint)}
+    <path d="M57 65V24a41 41 0 0 0-29 70Z" fill="${cream}"/>
+    <path d="M57 65 28 94a41 41 0 0 0 70-29Z" fill="${ink}"/>
+    ${drawRoundedShape("M63 59V18a41 41 0 0 1 41 41Z", yellow, 1.5)}
+    <circle cx="80" cy="42" r="7" fill="none" stroke="${gold}" stroke-width="3"/>
+    ${drawHeartShape(37, 58, 9, coral)}
+    ${drawStarShape(65, 86, 9, mint)}
     ${drawSparkle(18, 22, 6)}
     ${drawSparkle(108, 90, 4)}
   `;

@@ -29,7 +29,7 @@ export function drawGroundShadow(radiusX: number): string {
 export function drawCoin(centerX: number, centerY: number, radius: number): string {
   return `
     <g transform="${buildTransform(centerX, centerY, radius)}">
-      <circle cy="1.2" r="10" fill="${gold}"/>
+      <circle cy="0.7" r="10.6" fill="${gold}"/>
       <circle r="10" fill="${yellow}"/>
       <circle r="6" fill="none" stroke="${gold}" stroke-width="1.6"/>
     </g>

@@ -39,16 +39,17 @@ export function drawUmbrella(): string {
 export function drawFishHook(): string {
   return `
     ${drawGroundShadow(28)}
-    ${drawStroke("M78 4v14", cream, 2.2)}
-    <circle cx="78" cy="22" r="6" fill="none" stroke="${ink}" stroke-width="4.5"/>
-    ${drawStroke("M78 29v48a22 22 0 0 1-44 0V42", ink, 6.5)}
-    ${drawRoundedShape("M32 31 46 50l-14-3Z", ink, 1.5)}
-    ${drawCoin(35, 72, 16)}
-    ${drawHighlight("M78 40v18")}
+    ${drawStroke("M80 3v12", cream, 2.2)}
+    <circle cx="80" cy="20" r="6" fill="none" stroke="${ink}" stroke-width="4.5"/>
+    ${drawStroke("M80 27v38a25 25 0 0 1-50 0V48", ink, 6.5)}
+    ${drawRoundedShape("M28.3 34 42 55l-13.7-3Z", ink, 1.5)}
+    ${drawCoin(54, 87, 17)}
+    ${drawStroke("M77 77q-6 11-19 12", ink, 6.5)}
     <circle cx="100" cy="60" r="5" fill="none" stroke="${cream}" stroke-width="2.2"/>
     <circle cx="106" cy="43" r="3" fill="none" stroke="${cream}" stroke-width="2"/>
     <circle cx="98" cy="77" r="2.2" fill="${cream}"/>
-    ${drawSparkle(18, 24, 6)}
+    ${drawSparkle(52, 24, 6)}
+    ${drawSparkle(15, 84, 4)}
   `;
 }
 

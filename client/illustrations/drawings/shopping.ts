@@ -15,6 +15,7 @@ const {
   brown,
   coral,
   cream,
+  darkBlue,
   darkBrown,
   darkGreen,
   darkPurple,
@@ -25,6 +26,7 @@ const {
   purple,
   red,
   sand,
+  sky,
   tan,
   yellow,
 } = PALETTE;
@@ -67,7 +69,7 @@ export function drawHoodie(): string {
     <path d="M38 34h44l6 22v44H32V56Z" fill="${yellow}"/>
     ${drawStroke("m13 95 9 2M107 95l-9 2", ink, 7)}
     <rect x="31" y="98" width="58" height="9" rx="4" fill="${ink}"/>
-    <path d="M60 9c19 0 28 17 25 27Q78 48 60 50 42 48 35 36 32 26 41 9 60 9Z" fill="${yellow}"/>
+    <path d="M60 9c19 0 28 17 25 27Q78 48 60 50 42 48 35 36C32 26 41 9 60 9Z" fill="${yellow}"/>
     ${drawShade("M35 36q8 11 25 13 17-2 25-13-3 17-25 18-22-1-25-18Z")}
     <path d="M60 18c11 0 17 8 16 14q-5 9-16 13-11-4-16-13c-1-6 5-14 16-14Z" fill="${ink}"/>
     ${drawStroke("M53 47v18M67 47v14", cream, 3)}
@@ -118,8 +120,11 @@ export function drawShoppingCart(): string {
       <rect x="40" y="18" width="23" height="36" rx="4" fill="${yellow}"/>
       <circle cx="51.5" cy="30" r="5" fill="${coral}"/>
     </g>
-    <path d="M71 13h8v10l5 8v20H66V31l5-8Z" fill="${darkGreen}"/>
-    <circle cx="94" cy="39" r="11" fill="${red}"/>
+    ${drawRoundedShape("M68 21h13l4 8v22H64V29Z", sky, 1)}
+    <rect x="67" y="16" width="15" height="6" rx="2" fill="${darkBlue}"/>
+    <rect x="63" y="32" width="23" height="6" fill="${darkBlue}"/>
+    <circle cx="95" cy="38" r="10" fill="${red}"/>
+    <path d="M95 29q1-8 9-7-1 8-9 7Z" fill="${darkGreen}"/>
     ${drawRoundedShape("M31 46h75l-9 31H39Z", cream, 3)}
     ${drawStroke("m48 52 3 19M62 52l1 19M76 52l-1 19M90 52l-4 19", sand, 3)}
     ${drawStroke("M12 27h11l15 58q1 5 7 5h51", ink, 5)}
@@ -128,7 +133,7 @@ export function drawShoppingCart(): string {
     <circle cx="88" cy="101" r="8" fill="${ink}"/>
     <circle cx="48" cy="101" r="3" fill="${cream}"/>
     <circle cx="88" cy="101" r="3" fill="${cream}"/>
-    ${drawSparkle(106, 15, 6)}
+    ${drawSparkle(24, 12, 5)}
     ${drawSparkle(15, 70, 4)}
   `;
 }
@@ -169,10 +174,10 @@ export function drawBackpack(): string {
 export function drawScooter(): string {
   return `
     ${drawGroundShadow(50)}
-    <rect x="10" y="27" width="37" height="32" rx="6" fill="${yellow}"/>
-    ${drawStroke("M12 36h33", gold, 3)}
-    <path d="M20 51a8.5 8.5 0 0 1 17 0Z" fill="${ink}"/>
-    ${drawStroke("M18 53h21M28.5 41v1", ink, 2.2)}
+    <rect x="12" y="24" width="38" height="35" rx="6" fill="${darkGreen}"/>
+    <rect x="10" y="22" width="42" height="8" rx="4" fill="${yellow}"/>
+    <path d="M21 48a10 10 0 0 1 20 0Z" fill="${cream}"/>
+    ${drawStroke("M19 51h24M31 36v1", cream, 2.5)}
     <circle cx="31" cy="95" r="13" fill="${ink}"/>
     <circle cx="97" cy="95" r="13" fill="${ink}"/>
     <circle cx="31" cy="95" r="5" fill="${cream}"/>

@@ -44,8 +44,9 @@ export function drawMoon(): string {
   return `
     ${drawGroundShadow(30)}
     <path d="M54 16a44 44 0 1 0 48 58A38 38 0 0 1 54 16Z" fill="${lightYellow}"/>
-    ${drawStroke("M28 62q5 5 11 1M42 80q6 5 12 1", ink, 2.6)}
-    <ellipse cx="30" cy="73" rx="5" ry="3.2" fill="${pink}"/>
+    ${drawStroke("M25 63q3 5 9 3M43 72q3 5 9 3M31 77q2 5 8 4", ink, 2.4)}
+    <ellipse cx="24" cy="72" rx="3.8" ry="2.8" fill="${pink}"/>
+    <ellipse cx="48" cy="84" rx="3.8" ry="2.8" fill="${pink}"/>
     <circle cx="32" cy="39" r="3.5" fill="${yellow}"/>
     <circle cx="68" cy="92" r="4.5" fill="${yellow}"/>
     <circle cx="81" cy="86" r="2.5" fill="${yellow}"/>
@@ -58,7 +59,8 @@ export function drawMoon(): string {
 export function drawSun(): string {
   return `
     ${drawGroundShadow(26)}
-    ${drawStroke("M60 10v9M60 93v8M14 56h9M97 56h9M27 23l7 7M93 23l-7 7M27 89l7-7M93 89l-7-7", lightYellow, 6.5)}
+    ${drawStroke("M60 10v9M60 93v8M14 56h9M97 56h9M27 23l7 7M93 23l-7 7M27 89l7-7M93 89l-7-7", cream, 6.5)}
+    <circle cx="60" cy="58" r="29.5" fill="${gold}"/>
     <circle cx="60" cy="56" r="29" fill="${yellow}"/>
     <ellipse cx="50" cy="53" rx="3" ry="4" fill="${ink}"/>
     <ellipse cx="70" cy="53" rx="3" ry="4" fill="${ink}"/>
@@ -72,7 +74,7 @@ export function drawSun(): string {
 export function drawRainCloud(): string {
   return `
     ${drawGroundShadow(36)}
-    <circle cx="82" cy="34" r="18" fill="${lilac}"/>
+    <path d="M66 50V28a14 14 0 0 1 27-2 12 12 0 0 1 7 24Z" fill="${lilac}"/>
     <path d="M31 72a19 19 0 0 1-3-38 26 26 0 0 1 50 0q8-1 12 5a16.5 16.5 0 0 1 0 33Z" fill="${cream}"/>
     ${drawShade("M14 61q42 10 91 0-4 11-15 11H31q-12 0-17-11Z")}
     ${drawHighlight("M37 34q2-11 12-14")}
@@ -80,7 +82,7 @@ export function drawRainCloud(): string {
     ${drawRaindrop(51, 86)}
     ${drawRaindrop(70, 78)}
     ${drawRaindrop(89, 85)}
-    ${drawSparkle(108, 16, 5)}
+    ${drawSparkle(16, 20, 5)}
   `;
 }
 
