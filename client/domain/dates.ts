@@ -113,6 +113,13 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
   );
 }
 
+/** Returns the difference in calendar months, ignoring the day of the month. */
+export function getMonthOffset(start: IsoDate | IsoMonth, end: IsoDate | IsoMonth): number {
+  return (
+    (getYear(end) - getYear(start)) * MONTHS_PER_YEAR + getMonthNumber(end) - getMonthNumber(start)
+  );
+}
+
 /** Returns the date of `dayOfMonth` in `month`, clamped to the month's last day. */
 export function getClampedDate(month: IsoMonth, dayOfMonth: number): IsoDate {
   const year = getYear(month);

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { sumValues } from "../arithmetic";
 import { MAX_PHOTOS_PER_ENTRY } from "../limits";
 import {
   amountSchema,
@@ -15,7 +16,7 @@ export const PARTS = ["essentials", "fun", "later"] as const;
 
 const allocationSchema = z.object({ jarId: idSchema, amountMinor: amountSchema });
 
-export const entrySchema = z.object({
+const entryFieldsSchema = z.object({
   id: idSchema,
   listId: idSchema,
   type: z.enum(ENTRY_TYPES),
@@ -36,7 +37,41 @@ export const entrySchema = z.object({
   createdAt: timestampSchema,
 });
 
-export type Entry = z.infer<typeof entrySchema>;
+export type Entry = z.infer<typeof entryFieldsSchema>;
 export type Allocation = z.infer<typeof allocationSchema>;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 export type Part = (typeof PARTS)[number];
+
+function hasValidJarFields({ type, jarId, fromJarId, toJarId, allocations }: Entry): boolean {
+  if (type === "transfer") {
+    return (
+      fromJarId !== null &&
+      toJarId !== null &&
+      fromJarId !== toJarId &&
+      jarId === null &&
+      allocations === null
+    );
+  }
+  return fromJarId === null && toJarId === null && (jarId === null || allocations === null);
+}
+
+function hasBalancedAllocations({ allocations, amountMinor }: Entry): boolean {
+  return (
+    allocations === null ||
+    sumValues(allocations.map((allocation) => allocation.amountMinor)) === amountMinor
+  );
+}
+
+export const entrySchema = entryFieldsSchema
+  .refine((entry) => (entry.type === "note") === (entry.amountMinor === 0), {
+    path: ["amountMinor"],
+    error: "amountMinor must be 0 for a note and positive for other types",
+  })
+  .refine(hasValidJarFields, {
+    path: ["jarId"],
+    error: "A transfer requires two different jars; other types allow jarId or allocations",
+  })
+  .refine(hasBalancedAllocations, {
+    path: ["allocations"],
+    error: "allocations must total amountMinor",
+  });

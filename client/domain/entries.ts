@@ -1,0 +1,59 @@
+import { isInRange, type DateRange, type IsoDate } from "./dates";
+import type { Entry } from "./schemas/entry";
+
+export interface DayGroup {
+  date: IsoDate;
+  entries: Entry[];
+}
+
+type RequiredEntryFields = Pick<
+  Entry,
+  "id" | "listId" | "type" | "amountMinor" | "date" | "createdAt"
+>;
+
+export function createEntry(fields: RequiredEntryFields & Partial<Entry>): Entry {
+  return {
+    part: null,
+    jarId: null,
+    fromJarId: null,
+    toJarId: null,
+    allocations: null,
+    isAdjustment: false,
+    billId: null,
+    billDueDate: null,
+    note: "",
+    photoRefs: [],
+    ...fields,
+  };
+}
+
+/** Returns the entry's signed effect on its list's remaining amount. */
+export function getSignedAmount({
+  type,
+  amountMinor,
+}: Pick<Entry, "type" | "amountMinor">): number {
+  if (type === "purchase") return -amountMinor;
+  return type === "topup" ? amountMinor : 0;
+}
+
+/** Orders entries by `date`, then by `createdAt`, oldest first. */
+export function compareEntries(first: Entry, second: Entry): number {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return 0;
+}
+
+export function filterEntriesByRange(entries: readonly Entry[], range: DateRange): Entry[] {
+  return entries.filter((entry) => isInRange(entry.date, range));
+}
+
+/** Groups chronologically sorted entries by day. Days and their entries are returned newest first. */
+export function groupEntriesByDay(sortedEntries: readonly Entry[]): DayGroup[] {
+  const groups: DayGroup[] = [];
+  for (const entry of [...sortedEntries].reverse()) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.date === entry.date) lastGroup.entries.push(entry);
+    else groups.push({ date: entry.date, entries: [entry] });
+  }
+  return groups;
+}
