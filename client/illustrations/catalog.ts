@@ -2,6 +2,7 @@ import * as entertainment from "./drawings/entertainment";
 import * as everydayCovers from "./drawings/everydayCovers";
 import * as food from "./drawings/food";
 import * as household from "./drawings/household";
+import * as jars from "./drawings/jars";
 import * as leisureCovers from "./drawings/leisureCovers";
 import { drawMascot } from "./drawings/mascot";
 import * as money from "./drawings/money";
@@ -44,6 +45,9 @@ const ILLUSTRATIONS = {
   bucket: household.drawBucket,
   toothbrush: household.drawToothbrush,
   lightbulb: household.drawLightbulb,
+  jar: jars.drawJar,
+  emptyJar: jars.drawEmptyJar,
+  threeJars: jars.drawThreeJars,
   gamepad: leisureCovers.drawGamepad,
   headphones: leisureCovers.drawHeadphones,
   ticket: leisureCovers.drawTicket,
@@ -59,9 +63,6 @@ const ILLUSTRATIONS = {
   banknote: money.drawBanknote,
   wallet: money.drawWallet,
   emptyWallet: money.drawEmptyWallet,
-  jar: money.drawJar,
-  emptyJar: money.drawEmptyJar,
-  threeJars: money.drawThreeJars,
   bankCard: money.drawBankCard,
   giftCard: money.drawGiftCard,
   person: people.drawPerson,

@@ -8,7 +8,7 @@ export const JAR_BODY_PATH =
 
 /** Coin centers in fill order. Every coin lies inside the jar, so no clip path is needed. */
 const COIN_CENTERS = [
-  { x: 53, y: 98.5 },
+  { x: 53, y: 98 },
   { x: 68, y: 98 },
   { x: 38, y: 97 },
   { x: 82, y: 97.5 },

@@ -1,5 +1,4 @@
 import { PALETTE } from "../palette";
-import { drawCoinJar } from "./jarParts";
 import {
   drawCoin,
   drawGroundShadow,
@@ -18,7 +17,6 @@ const {
   cream,
   darkBrown,
   darkGreen,
-  darkPurple,
   gold,
   green,
   ink,
@@ -30,7 +28,6 @@ const {
   red,
   rose,
   sand,
-  sky,
   tan,
   white,
   yellow,
@@ -176,53 +173,6 @@ export function drawEmptyWallet(): string {
       ${drawStroke("M0-5q-1-6-4-8M0-5q1-6 4-8", ink, 1.5)}
     </g>
     ${drawSparkle(20, 32, 5)}
-  `;
-}
-
-export function drawJar(): string {
-  return `
-    ${drawGroundShadow(34)}
-    ${drawCoinJar(1, darkPurple)}
-    ${drawCoin(47, 66, 8.5)}
-    ${drawCoin(74, 66, 8.5)}
-    ${drawCoin(61, 59, 8.5)}
-    ${drawSparkle(104, 26, 6)}
-    ${drawSparkle(14, 40, 4)}
-  `;
-}
-
-export function drawEmptyJar(): string {
-  return `
-    ${drawGroundShadow(34)}
-    ${drawCoinJar(0, darkPurple)}
-    <ellipse cx="60" cy="98" rx="25" ry="5" fill="${sand}"/>
-    ${drawStroke("m47 68 17-17M54 76l20-20", sky, 4)}
-    ${drawSparkle(104, 26, 6)}
-    ${drawSparkle(14, 40, 4)}
-  `;
-}
-
-export function drawThreeJars(): string {
-  return `
-    ${drawGroundShadow(56)}
-    <g transform="translate(-9 49.5) scale(0.54)">
-      ${drawCoinJar(0.65, red)}
-    </g>
-    <g transform="translate(64 49.5) scale(0.54)">
-      ${drawCoinJar(0.3, darkGreen)}
-    </g>
-    ${drawShade("M32 74q0-8 6-10h44q6 2 6 10v34H32Z")}
-    <g transform="translate(21 38) scale(0.65)">
-      ${drawCoinJar(1, darkPurple)}
-    </g>
-    ${drawHeartShape(21, 81, 6, red)}
-    ${drawStarShape(60, 73, 8, darkPurple)}
-    <circle cx="99" cy="81" r="5" fill="${green}"/>
-    ${drawCoin(23, 42, 8)}
-    ${drawCoin(60, 29, 10)}
-    ${drawCoin(97, 42, 8)}
-    ${drawSparkle(90, 17, 6)}
-    ${drawSparkle(33, 19, 4)}
   `;
 }
 

@@ -34,16 +34,16 @@ export function drawPerson(): string {
 export function drawFriends(): string {
   return `
     ${drawGroundShadow(54)}
-    <circle cx="45" cy="23" r="8" fill="${darkBrown}"/>
-    <circle cx="75" cy="23" r="8" fill="${darkBrown}"/>
-    <path d="M36 108V77q0-18 18-18h12q18 0 18 18v31Z" fill="${cream}"/>
+    <circle cx="46" cy="18" r="8" fill="${darkBrown}"/>
+    <circle cx="76" cy="18" r="8" fill="${darkBrown}"/>
+    <path d="M37 108V72q0-18 18-18h12q18 0 18 18v36Z" fill="${cream}"/>
     ${drawStroke("M42 75h36M42 85h36M42 95h36", purple, 3.5)}
-    <rect x="55" y="51" width="10" height="14" rx="5" fill="${tan}"/>
-    <g transform="translate(60 40)">
+    <rect x="56" y="46" width="10" height="14" rx="5" fill="${tan}"/>
+    <g transform="translate(61 35)">
       ${drawFace(tan)}
       <path d="M-17-2q0-17 17-17T17-2Q6-4 2-11-4-3-17-2Z" fill="${darkBrown}"/>
     </g>
-    <circle cx="28" cy="53" r="21" fill="${ink}"/>
+    <circle cx="28" cy="55" r="20" fill="${ink}"/>
     <path d="M5 104q0-25 18-25h10q18 0 18 25 0 4-4 4H9q-4 0-4-4Z" fill="${yellow}"/>
     <rect x="23" y="73" width="10" height="12" rx="5" fill="${brown}"/>
     <g transform="translate(28 62)">

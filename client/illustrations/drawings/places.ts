@@ -5,6 +5,7 @@ import {
   drawHighlight,
   drawRoundedShape,
   drawSparkle,
+  drawStarShape,
   drawStroke,
 } from "./primitives";
 
@@ -124,7 +125,8 @@ export function drawMountainFlag(): string {
     ${drawRoundedShape("m62 105 27-48 23 48Z", darkPurple, 3)}
     ${drawRoundedShape("m89 57 6.7 14-6.7-2-7.9 2Z", cream, 3.2)}
     ${drawStroke("M52 42V9", ink, 3.5)}
-    ${drawRoundedShape("M55 10h28l-7 8 7 8H55Z", yellow, 1.5)}
+    ${drawRoundedShape("M55 10h28l-7 8 7 8H55Z", red, 1.5)}
+    ${drawStarShape(65, 18.5, 6, cream)}
     ${drawRoundedShape("M9 105 52 41l43 64Z", ink, 3)}
     ${drawRoundedShape("m52 41 15 22-8-3-7 8-7-8-8 3Z", cream, 3)}
     ${drawStroke("M36 104q38-7 24-13t-12-9q1-2 6-4", yellow, 3)}
