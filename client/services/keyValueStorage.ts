@@ -1,0 +1,9 @@
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiSet(rows: [string, string][]): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
+}

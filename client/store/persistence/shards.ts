@@ -1,0 +1,56 @@
+import * as z from "zod";
+
+import { journalSchema } from "@/domain/schemas/journal";
+import { settingsSchema } from "@/domain/schemas/settings";
+
+import { buildState, type RootState } from "../rootReducer";
+import type { VersionedData } from "./migrations";
+
+/** Records by shard name. A name is `entries/<listId>/<month>` or the name of another slice. */
+export type Shards = Map<string, readonly unknown[]>;
+
+const storedDataSchema = journalSchema
+  .omit({ preferences: true })
+  .extend({ settings: z.tuple([settingsSchema]) })
+  .strict();
+const partialDataSchema = storedDataSchema.partial();
+
+function getSliceName(shardName: string): string {
+  return shardName.split("/", 1)[0];
+}
+
+export function splitIntoShards(state: RootState): Shards {
+  const { lists, jars, goals, contributions, bills, progress, settings, entries } = state;
+  const shards: Shards = new Map(
+    Object.entries({ lists, jars, goals, contributions, bills, progress, settings: [settings] }),
+  );
+  for (const [listId, entriesByMonth] of Object.entries(entries)) {
+    for (const [month, monthEntries] of Object.entries(entriesByMonth)) {
+      shards.set(`entries/${listId}/${month}`, monthEntries);
+    }
+  }
+  return shards;
+}
+
+/** Concatenates the shards of each slice. A slice without stored records becomes an empty array. */
+export function mergeShards(shards: Shards): VersionedData {
+  const data: Record<string, unknown[]> = Object.fromEntries(
+    Object.keys(storedDataSchema.shape).map((sliceName) => [sliceName, []]),
+  );
+  for (const [shardName, records] of shards) {
+    const sliceRecords = (data[getSliceName(shardName)] ??= []);
+    for (const record of records) sliceRecords.push(record);
+  }
+  return data;
+}
+
+/** Validates without copying, because `ShardStorage` detects unchanged records by reference. */
+export function parseState(data: VersionedData): RootState {
+  if (!z.validate(storedDataSchema, data)) throw storedDataSchema.safeParse(data).error;
+  return buildState(data, data.settings[0]);
+}
+
+/** Throws unless a later load would accept `records`. */
+export function assertValidRecords(shardName: string, records: readonly unknown[]): void {
+  partialDataSchema.parse({ [getSliceName(shardName)]: records });
+}

@@ -1,0 +1,64 @@
+import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
+
+import type { Journal } from "@/domain/schemas/journal";
+import type { Settings } from "@/domain/schemas/settings";
+
+import { journalReplaced } from "./actions";
+import { billsSlice } from "./slices/bills";
+import { contributionSaved, contributionsSlice } from "./slices/contributions";
+import { entriesSlice, entrySaved, groupEntries } from "./slices/entries";
+import { goalsSlice } from "./slices/goals";
+import { jarsSlice } from "./slices/jars";
+import { listsSlice } from "./slices/lists";
+import { progressSlice } from "./slices/progress";
+import { settingsSlice } from "./slices/settings";
+
+const slicesReducer = combineSlices(
+  listsSlice,
+  entriesSlice,
+  jarsSlice,
+  goalsSlice,
+  contributionsSlice,
+  billsSlice,
+  progressSlice,
+  settingsSlice,
+);
+
+export type RootState = ReturnType<typeof slicesReducer>;
+
+export const stateRolledBack = createAction<RootState>("journal/stateRolledBack");
+
+export function buildState(
+  collections: Omit<Journal, "preferences">,
+  settings: Settings,
+): RootState {
+  const { lists, entries, jars, goals, contributions, bills, progress } = collections;
+  return {
+    lists,
+    entries: groupEntries(entries),
+    jars,
+    goals,
+    contributions,
+    bills,
+    progress,
+    settings,
+  };
+}
+
+function assertParentExists(parents: readonly { id: string }[], parentId: string): void {
+  if (!parents.some(({ id }) => id === parentId))
+    throw new Error(`parentId ${parentId} does not exist`);
+}
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (stateRolledBack.match(action)) return action.payload;
+
+  const nextState = slicesReducer(state, action);
+  if (journalReplaced.match(action)) {
+    return buildState(action.payload, { ...nextState.settings, ...action.payload.preferences });
+  }
+  // An undo can arrive after the record's parent was deleted.
+  if (entrySaved.match(action)) assertParentExists(nextState.lists, action.payload.listId);
+  if (contributionSaved.match(action)) assertParentExists(nextState.goals, action.payload.goalId);
+  return nextState;
+}
