@@ -1,10 +1,5 @@
-import { isInRange, type DateRange, type IsoDate } from "./dates";
+import { isInRange, type DateRange } from "./dates";
 import type { Entry } from "./schemas/entry";
-
-export interface DayGroup {
-  date: IsoDate;
-  entries: Entry[];
-}
 
 type RequiredEntryFields = Pick<
   Entry,
@@ -45,15 +40,4 @@ export function compareEntries(first: Entry, second: Entry): number {
 
 export function filterEntriesByRange(entries: readonly Entry[], range: DateRange): Entry[] {
   return entries.filter((entry) => isInRange(entry.date, range));
-}
-
-/** Groups chronologically sorted entries by day. Days and their entries are returned newest first. */
-export function groupEntriesByDay(sortedEntries: readonly Entry[]): DayGroup[] {
-  const groups: DayGroup[] = [];
-  for (const entry of [...sortedEntries].reverse()) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.date === entry.date) lastGroup.entries.push(entry);
-    else groups.push({ date: entry.date, entries: [entry] });
-  }
-  return groups;
 }

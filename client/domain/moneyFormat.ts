@@ -89,10 +89,18 @@ export function formatAmount(
   return joinAmountParts(getAmountParts(amountMinor, currency, locale, options));
 }
 
-/** Returns "$1.00 over" for a negative balance, otherwise the plain amount. */
+/** A negative balance reads "$1.00 over" instead of having a sign. */
+export function getBalanceParts(
+  amountMinor: number,
+  currency: string,
+  locale: Locale,
+): AmountParts {
+  const parts = getAmountParts(Math.abs(amountMinor), currency, locale);
+  return amountMinor < 0 ? { ...parts, suffix: `${parts.suffix} over` } : parts;
+}
+
 export function formatBalance(amountMinor: number, currency: string, locale: Locale): string {
-  const amount = formatAmount(Math.abs(amountMinor), currency, locale);
-  return amountMinor < 0 ? `${amount} over` : amount;
+  return joinAmountParts(getBalanceParts(amountMinor, currency, locale));
 }
 
 /** Returns "1234.50": no symbol and no grouping, for text fields and CSV cells. */

@@ -1,0 +1,82 @@
+import { useCallback, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { useOverlay } from "@/context/OverlayContext";
+import { useTheme } from "@/context/ThemeContext";
+
+import { AppText } from "./AppText";
+import { Backdrop } from "./Backdrop";
+import { Button } from "./Button";
+import { Headline } from "./Headline";
+
+interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Null removes the second button, for a message that only needs acknowledging. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive,
+  onClose,
+}: ConfirmOptions & { onClose: (isConfirmed: boolean) => void }): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const cancel = (): void => onClose(false);
+
+  return (
+    <View style={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}>
+      <Backdrop onPress={cancel} />
+      <Animated.View
+        entering={FadeIn.duration(160)}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancel}
+        style={[styles.dialog, { backgroundColor: theme.surface }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Headline variant="subheadline">{title}</Headline>
+          <AppText color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            onPress={() => onClose(true)}
+          />
+          {cancelLabel !== null && (
+            <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+          )}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Returns a function that shows the dialog and resolves with whether the user confirmed. */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const { openOverlay } = useOverlay();
+  return useCallback(
+    async (options) =>
+      (await openOverlay<boolean>((close) => <ConfirmDialog {...options} onClose={close} />)) ===
+      true,
+    [openOverlay],
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "center", paddingHorizontal: SCREEN_MARGIN + SPACING.xs },
+  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.sm, padding: SCREEN_MARGIN + SPACING.xs },
+  message: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from "@/constants/layout";
+import { useLocale } from "@/context/DeviceSettingsContext";
+import { useTheme } from "@/context/ThemeContext";
+import { getCurrency } from "@/domain/currencies";
+import { applyKeypadKey, KEYPAD_KEYS, type KeypadKey } from "@/domain/keypadInput";
+
+import { AppText } from "./AppText";
+import { playLightHaptic } from "./haptics";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface KeypadProps {
+  currency: string;
+  /** Receives an updater, so that presses within one frame are all applied. */
+  onChangeText: (updateText: (text: string) => string) => void;
+}
+
+const ACCESSIBILITY_LABELS: Partial<Record<KeypadKey, string>> = {
+  ".": "Decimal point",
+  backspace: "Delete digit",
+};
+const SHORT_WINDOW_HEIGHT = 760;
+const KEY_INSET = 3;
+
+export const Keypad = memo(function Keypad({ currency, onChangeText }: KeypadProps): ReactElement {
+  const theme = useTheme();
+  const { decimalSeparator } = useLocale();
+  const keyHeight =
+    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? MIN_TOUCH_SIZE : BUTTON_HEIGHT;
+  const hasFraction = getCurrency(currency).fractionDigits > 0;
+
+  function handlePress(key: KeypadKey): void {
+    playLightHaptic();
+    onChangeText((text) => applyKeypadKey(text, key, currency));
+  }
+
+  return (
+    <View style={styles.keypad}>
+      {KEYPAD_KEYS.map((key) => (
+        <View key={key} style={styles.cell}>
+          {(key !== "." || hasFraction) && (
+            <Touchable
+              aria-label={ACCESSIBILITY_LABELS[key] ?? key}
+              onPress={() => handlePress(key)}
+              onLongPress={key === "backspace" ? () => onChangeText(() => "") : undefined}
+              style={[styles.key, { height: keyHeight, backgroundColor: theme.surface }]}
+            >
+              {key === "backspace" ? (
+                <Icon name="delete" size={22} />
+              ) : (
+                <AppText variant="subheadline" maxScale={1.2}>
+                  {key === "." ? decimalSeparator : key}
+                </AppText>
+              )}
+            </Touchable>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  keypad: { flexDirection: "row", flexWrap: "wrap", margin: -KEY_INSET },
+  cell: { width: "33.33%", padding: KEY_INSET },
+  key: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.cover },
+});

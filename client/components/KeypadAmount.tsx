@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/layout";
+import { useLocale } from "@/context/DeviceSettingsContext";
+import { getKeypadAmountParts } from "@/domain/keypadInput";
+import { joinAmountParts } from "@/domain/moneyFormat";
+
+import { AmountPartsText } from "./AmountText";
+import { useAnnouncement } from "./useAnnouncement";
+
+interface KeypadAmountProps {
+  text: string;
+  currency: string;
+  /** The amount's effect or error, shown beneath it. */
+  children?: ReactNode;
+}
+
+/** Displays the amount typed on a `Keypad`, centered in the screen's free space. */
+export function KeypadAmount({ text, currency, children }: KeypadAmountProps): ReactElement {
+  const parts = getKeypadAmountParts(text, currency, useLocale());
+  useAnnouncement(text === "" ? null : joinAmountParts(parts));
+
+  return (
+    <View style={styles.container}>
+      <AmountPartsText parts={parts} align="center" />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+});

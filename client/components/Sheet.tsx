@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
+
+import { Backdrop } from "./Backdrop";
+import { Headline } from "./Headline";
+import { IconButton } from "./IconButton";
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. Show it with `openOverlay`. */
+export function Sheet({ title, onDismiss, children, footer }: SheetProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+    >
+      <Backdrop onPress={onDismiss} />
+      <Animated.View
+        entering={FadeInDown.duration(200)}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        style={[
+          styles.sheet,
+          { backgroundColor: theme.background, paddingBottom: Math.max(insets.bottom, SPACING.md) },
+        ]}
+      >
+        <View style={styles.header}>
+          <Headline variant="subheadline" style={styles.title}>
+            {title}
+          </Headline>
+          <IconButton icon="x" accessibilityLabel="Close" onPress={onDismiss} />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACING.lg,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,82 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+interface OverlayController {
+  /** Shows a sheet or a dialog. Resolves with the argument of `close`, or null on dismissal. */
+  openOverlay<T>(render: (close: (result: T | null) => void) => ReactNode): Promise<T | null>;
+  dismissOverlays(): void;
+}
+
+interface Overlay {
+  id: number;
+  content: ReactNode;
+  dismiss: () => void;
+}
+
+const OverlayContext = createContext<OverlayController | null>(null);
+
+/** Draws overlays inside the app's view tree. A native modal would appear above the lock screen. */
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const overlayById = useRef(new Map<number, Overlay>());
+  const nextId = useRef(0);
+  const topOverlay = overlays.at(-1);
+
+  const controller = useMemo<OverlayController>(
+    () => ({
+      openOverlay: <T,>(render: (close: (result: T | null) => void) => ReactNode) =>
+        new Promise<T | null>((resolve) => {
+          const id = nextId.current++;
+          function close(result: T | null): void {
+            overlayById.current.delete(id);
+            setOverlays([...overlayById.current.values()]);
+            resolve(result);
+          }
+          Keyboard.dismiss();
+          overlayById.current.set(id, { id, content: render(close), dismiss: () => close(null) });
+          setOverlays([...overlayById.current.values()]);
+        }),
+      dismissOverlays: () => overlayById.current.forEach((overlay) => overlay.dismiss()),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!topOverlay) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      topOverlay.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [topOverlay]);
+
+  return (
+    <OverlayContext value={controller}>
+      <View style={styles.content} aria-hidden={topOverlay !== undefined} collapsable={false}>
+        {children}
+      </View>
+      {overlays.map((overlay) => (
+        <View key={overlay.id} style={StyleSheet.absoluteFill} aria-hidden={overlay !== topOverlay}>
+          {overlay.content}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}
+
+export function useOverlay(): OverlayController {
+  return useRequiredContext(OverlayContext, "OverlayContext");
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,18 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Services } from "..";
+import { deviceAppLifecycle } from "./appLifecycle";
+import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
+import { deviceSettings } from "./deviceSettings";
+
+export function createDeviceServices(): Services {
+  return {
+    appLifecycle: deviceAppLifecycle,
+    clock: { getNow: () => new Date() },
+    deviceSettings,
+    generateId: randomUUID,
+    storage: AsyncStorage,
+    DateTimePicker: DeviceDateTimePicker,
+  };
+}

@@ -1,0 +1,18 @@
+import type { ComponentType } from "react";
+
+import type { AppLifecycle } from "./appLifecycle";
+import type { Clock } from "./clock";
+import type { DateTimePickerProps } from "./dateTimePicker";
+import type { DeviceSettings } from "./deviceSettings";
+import type { KeyValueStorage } from "./keyValueStorage";
+
+/** Every capability that differs between a phone, a browser and a test. An entry point supplies it. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  deviceSettings: DeviceSettings;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  storage: KeyValueStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
