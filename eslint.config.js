@@ -63,6 +63,10 @@ module.exports = defineConfig([
     files: ["**/*.ts", "**/*.tsx"],
     ignores: [...TEST_FILES, "test/**", "e2e/**"],
     rules: {
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { View } from "react-native";
+import Animated, { useAnimatedProps, withTiming } from "react-native-reanimated";
+import Svg, { Rect } from "react-native-svg";
 
-import { RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
 interface ProgressBarProps {
@@ -12,24 +12,32 @@ interface ProgressBarProps {
   trackColor?: string;
 }
 
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
+const BAR_HEIGHT = 8;
+
 /** Decorative: the figure that it shows must also appear as text. */
 export function ProgressBar({ fillRatio, color, trackColor }: ProgressBarProps): ReactElement {
   const theme = useTheme();
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${fillRatio * 100}%`, { duration: 400 }),
+  const fillProps = useAnimatedProps(() => ({
+    width: withTiming(`${(fillRatio * 100).toFixed(1)}%`, { duration: 400 }),
   }));
 
   return (
-    <View
-      style={[styles.track, { backgroundColor: trackColor ?? theme.surfaceVariant }]}
-      aria-hidden
-    >
-      <Animated.View style={[styles.fill, { backgroundColor: color ?? theme.accent }, fillStyle]} />
+    <View aria-hidden>
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect
+          width="100%"
+          height={BAR_HEIGHT}
+          rx={BAR_HEIGHT / 2}
+          fill={trackColor ?? theme.surfaceVariant}
+        />
+        <AnimatedRect
+          animatedProps={fillProps}
+          height={BAR_HEIGHT}
+          rx={BAR_HEIGHT / 2}
+          fill={color ?? theme.accent}
+        />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: RADIUS.pill, overflow: "hidden" },
-  fill: { height: "100%", borderRadius: RADIUS.pill },
-});

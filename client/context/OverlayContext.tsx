@@ -1,6 +1,5 @@
 import {
   createContext,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -8,7 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { useBackButton } from "@/hooks/useBackButton";
 
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -52,14 +53,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
 
-  useEffect(() => {
-    if (!topOverlay) return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      topOverlay.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topOverlay]);
+  useBackButton(topOverlay?.dismiss);
 
   return (
     <OverlayContext value={controller}>

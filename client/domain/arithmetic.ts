@@ -14,7 +14,7 @@ export function getFillRatio(value: number, total: number): number {
 }
 
 /** Returns `percent`% of a non-negative amount, rounded down, without exceeding 2^53 on the way. */
-function getPercentShare(amountMinor: number, percent: number): number {
+export function getPercentShare(amountMinor: number, percent: number): number {
   return divideFloor(amountMinor, 100) * percent + divideFloor((amountMinor % 100) * percent, 100);
 }
 

@@ -18,7 +18,7 @@ export function formatTransferRoute(entry: Entry, jars: readonly Jar[]): string 
   return `${getJarName(jars, entry.fromJarId)} → ${getJarName(jars, entry.toJarId)}`;
 }
 
-function getKindLabel(entry: Entry): string {
+export function getKindLabel(entry: Entry): string {
   return entry.isAdjustment ? "Wallet match" : ENTRY_TYPE_LABELS[entry.type];
 }
 

@@ -59,3 +59,7 @@ export function getStartDateError(
   }
   return null;
 }
+
+export function hasErrors(errors: Record<string, string | null>): boolean {
+  return Object.values(errors).some((message) => message !== null);
+}

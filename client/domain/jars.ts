@@ -24,6 +24,13 @@ export function getPlanJars(plan: JarPlan, jars: readonly Jar[]): Jar[] {
   return sortJars(jars).slice(0, JAR_COUNT_BY_PLAN[plan]);
 }
 
+/** Returns the plan's jars, followed by any other jar whose balance is not 0. */
+export function getVisibleJars(plan: JarPlan, jars: readonly Jar[], balances: JarBalances): Jar[] {
+  return sortJars(jars).filter(
+    (jar, index) => index < JAR_COUNT_BY_PLAN[plan] || balances[jar.id] !== 0,
+  );
+}
+
 export function getCurrentPercents(list: MoneyList, jars: readonly Jar[]): PlanPercents {
   if (list.jarPlan === "none") return null;
   return Object.fromEntries(

@@ -106,7 +106,7 @@ export function getBalanceDate(list: MoneyList, today: IsoDate): IsoDate {
   return list.archivedDate ?? today;
 }
 
-function getStatus(list: MoneyList, today: IsoDate): ListSummary["status"] {
+export function getListStatus(list: MoneyList, today: IsoDate): ListSummary["status"] {
   if (list.archived) return "archived";
   return today < list.startDate ? "notStarted" : "active";
 }
@@ -124,7 +124,7 @@ export function getListSummary(
   });
   return {
     ...period,
-    status: getStatus(list, today),
+    status: getListStatus(list, today),
     remainingDayCount,
     dailyAmountMinor: getDailyAmount(period.remainingMinor, remainingDayCount),
   };

@@ -43,7 +43,7 @@ function areSettingsEqual(first: ListSettings, second: ListSettings): boolean {
   return JSON.stringify(pickSettings(first)) === JSON.stringify(pickSettings(second));
 }
 
-function isSameInterval(first: Schedule, second: Schedule): boolean {
+export function isSameInterval(first: Schedule, second: Schedule): boolean {
   return first.interval === second.interval && first.customDays === second.customDays;
 }
 

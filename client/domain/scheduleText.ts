@@ -1,6 +1,6 @@
-import { formatDate, formatShortDate, formatWeekday } from "./dateFormat";
-import { buildDate, DAYS_PER_WEEK, getDayOffset, type IsoDate } from "./dates";
-import type { Schedule } from "./schedule";
+import { formatDate, formatMediumDate, formatShortDate, formatWeekday } from "./dateFormat";
+import { addDays, buildDate, DAYS_PER_WEEK, getDayOffset, type IsoDate } from "./dates";
+import { getPeriodStartDate, type Schedule } from "./schedule";
 import type { Interval } from "./schemas/list";
 import { formatCount } from "./text";
 
@@ -57,4 +57,19 @@ export function formatUpcomingDate(date: IsoDate, today: IsoDate): string {
   return dayOffset === DAYS_PER_WEEK
     ? `next ${formatDate(date, "EEEE")}`
     : formatShortDate(date, today);
+}
+
+/** Describes when a new list's first period ends and when its next allowances arrive. */
+export function describeFirstPeriods(
+  schedule: Schedule,
+  startDate: IsoDate,
+  today: IsoDate,
+): string {
+  if (schedule.interval === "daily") return "A new allowance arrives every day.";
+  const [firstReset, secondReset] = [1, 2].map((periodIndex) =>
+    getPeriodStartDate(schedule, startDate, periodIndex),
+  );
+  const firstEnd = formatMediumDate(addDays(firstReset, -1), today);
+  const resets = `${formatShortDate(firstReset, today)}, ${formatShortDate(secondReset, today)}`;
+  return `Your first ${PERIOD_NOUNS[schedule.interval]} ends on ${firstEnd}. More comes on ${resets} and so on.`;
 }

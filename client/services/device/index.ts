@@ -5,6 +5,8 @@ import type { Services } from "..";
 import { deviceAppLifecycle } from "./appLifecycle";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 import { deviceSettings } from "./deviceSettings";
+import { deviceLinkOpener } from "./linkOpener";
+import { deviceNetworkMonitor } from "./networkMonitor";
 
 export function createDeviceServices(): Services {
   return {
@@ -12,6 +14,8 @@ export function createDeviceServices(): Services {
     clock: { getNow: () => new Date() },
     deviceSettings,
     generateId: randomUUID,
+    linkOpener: deviceLinkOpener,
+    networkMonitor: deviceNetworkMonitor,
     storage: AsyncStorage,
     DateTimePicker: DeviceDateTimePicker,
   };

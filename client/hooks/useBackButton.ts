@@ -1,0 +1,14 @@
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Handles Android's Back button in place of the navigator, for as long as `onBack` is defined. */
+export function useBackButton(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

@@ -1,0 +1,52 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
+import { useCallback, useRef, useState } from "react";
+
+import { playLightHaptic } from "@/components/haptics";
+import { showToast } from "@/components/Toast";
+import { commitActions } from "@/store/journalStore";
+
+import { useAppDispatch } from "./useAppStore";
+
+/** Resolves with true once the actions are on disk. */
+type Commit = (actions: readonly UnknownAction[]) => Promise<boolean>;
+
+/** Returns a function that commits actions as one transaction, and shows a toast if that fails. */
+export function useCommit(): Commit {
+  const dispatch = useAppDispatch();
+
+  return useCallback(
+    async (actions) => {
+      try {
+        await dispatch(commitActions(actions));
+        return true;
+      } catch {
+        showToast({
+          tone: "error",
+          message: "That didn’t save. Check that your phone has free space, then try again.",
+        });
+        return false;
+      }
+    },
+    [dispatch],
+  );
+}
+
+/** `useCommit` for a form's button. A call made while another is in flight resolves with false. */
+export function useSave(): { save: Commit; isSaving: boolean } {
+  const commit = useCommit();
+  const isInFlight = useRef(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function save(actions: readonly UnknownAction[]): Promise<boolean> {
+    if (isInFlight.current) return false;
+    isInFlight.current = true;
+    setIsSaving(true);
+    const isSaved = await commit(actions);
+    isInFlight.current = false;
+    setIsSaving(false);
+    if (isSaved) playLightHaptic();
+    return isSaved;
+  }
+
+  return { save, isSaving };
+}

@@ -1,0 +1,112 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { Accent, Headline } from "@/components/Headline";
+import { Keypad } from "@/components/Keypad";
+import { KeypadAmount } from "@/components/KeypadAmount";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { useAnnouncement } from "@/components/useAnnouncement";
+import { useLocale } from "@/context/DeviceSettingsContext";
+import { validateAmount } from "@/domain/amountValidation";
+import { checkPurchase } from "@/domain/ledger";
+import { getNextResetDate, getSettingsRange } from "@/domain/periods";
+import type { MoneyList } from "@/domain/schemas/list";
+import { useListSummary } from "@/hooks/useListSummary";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+import type { RootStackScreenProps } from "@/navigation/routes";
+
+import { DailyAmountCard } from "./DailyAmountCard";
+import { ActiveListGate } from "../shared/ActiveListGate";
+
+function ResultHeadline({
+  remainingMinor,
+  currency,
+}: {
+  remainingMinor: number;
+  currency: string;
+}): ReactElement {
+  const balance = useMoneyFormat(currency).formatBalance(remainingMinor);
+  const [prefix, suffix] =
+    remainingMinor < 0 ? ["That puts you ", "."] : ["It fits, with ", " to spare."];
+  useAnnouncement(prefix + balance + suffix);
+
+  return (
+    <Headline>
+      {prefix}
+      <Accent color={remainingMinor < 0 ? "error" : "accent"}>{balance}</Accent>
+      {suffix}
+    </Headline>
+  );
+}
+
+function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
+  const navigation = useNavigation();
+  const summary = useListSummary(list);
+  const [amountText, setAmountText] = useState("");
+  const { amountMinor, errorMessage } = validateAmount(
+    amountText || "0",
+    list.currency,
+    useLocale(),
+    { allowZero: true },
+  );
+  const result = checkPurchase(summary, amountMinor);
+  const carriesOver = getSettingsRange(list, getNextResetDate(summary)).settings.carryOver;
+
+  function recordPurchase(): void {
+    navigation.dispatch(
+      StackActions.replace("EntryEditor", { listId: list.id, preset: { amountMinor } }),
+    );
+  }
+
+  return (
+    <Screen
+      title="Check a purchase"
+      kind="editor"
+      gap="sm"
+      footer={
+        <>
+          <Keypad currency={list.currency} onChangeText={setAmountText} />
+          <Button
+            label="Record as purchase"
+            disabled={amountMinor === 0}
+            onPress={recordPurchase}
+          />
+        </>
+      }
+    >
+      {amountMinor > 0 ? (
+        <ResultHeadline remainingMinor={result.remainingMinor} currency={list.currency} />
+      ) : (
+        <Headline>
+          How much <Accent>is it</Accent>?
+        </Headline>
+      )}
+      <KeypadAmount text={amountText} currency={list.currency}>
+        <Notice tone="error" message={errorMessage} />
+        {amountMinor > 0 && result.remainingMinor < 0 && (
+          <Notice
+            tone="warning"
+            message={`That’s more than you have left.${carriesOver ? " The rest would come out of your next allowance." : ""}`}
+          />
+        )}
+      </KeypadAmount>
+      <DailyAmountCard
+        list={list}
+        summary={summary}
+        dailyAmountAfterMinor={result.dailyAmountMinor}
+      />
+    </Screen>
+  );
+}
+
+export function CheckPurchaseScreen({
+  route,
+}: RootStackScreenProps<"CheckPurchase">): ReactElement {
+  return (
+    <ActiveListGate listId={route.params.listId}>
+      {(list) => <CheckPurchase list={list} />}
+    </ActiveListGate>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Chip, ChipGroup } from "@/components/Chip";
+import { useConfirm } from "@/components/ConfirmDialog";
+import { Notice } from "@/components/Notice";
+import { VStack } from "@/components/Stack";
+import { useDatePicker } from "@/components/useDatePicker";
+import { formatRelativeDate, formatShortDate } from "@/domain/dateFormat";
+import { getLaterDate, type IsoDate } from "@/domain/dates";
+import { isPurchaseOrTopUp } from "@/domain/entryDraft";
+import { PART_LABELS } from "@/domain/parts";
+import { PARTS } from "@/domain/schemas/entry";
+
+import { JarChip } from "./JarChip";
+import type { EntryForm } from "./useEntryForm";
+
+function DateChip({ form }: { form: EntryForm }): ReactElement {
+  const navigation = useNavigation();
+  const pickDate = useDatePicker();
+  const confirm = useConfirm();
+  const { list, baseEntry, draft, updateDraft, today } = form;
+
+  async function offerEarlierStart(startDate: IsoDate): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Start the list earlier?",
+      message: `This list starts on ${formatShortDate(list.startDate, today)}. To add something on ${formatShortDate(startDate, today)}, it needs to start by then.`,
+      confirmLabel: "See what changes",
+    });
+    if (isConfirmed) navigation.navigate("ResetPreview", { editedList: { ...list, startDate } });
+  }
+
+  async function handlePress(): Promise<void> {
+    const date = await pickDate({
+      title: "When was it?",
+      value: draft.date,
+      maximumDate: getLaterDate(today, baseEntry.date),
+    });
+    if (!date) return;
+    updateDraft({ date });
+    if (date < list.startDate && list.settingsHistory.length === 0) await offerEarlierStart(date);
+  }
+
+  const label = formatRelativeDate(draft.date, today);
+  return (
+    <Chip
+      icon="calendar"
+      label={label}
+      accessibilityLabel={`Date, ${label}`}
+      onPress={handlePress}
+    />
+  );
+}
+
+/** The part, date and jar controls. */
+export function DetailChips({ form }: { form: EntryForm }): ReactElement {
+  const { list, draft, updateDraft, errors } = form;
+  const isAssignable = isPurchaseOrTopUp(draft) && !form.baseEntry.isAdjustment;
+
+  return (
+    <VStack>
+      {isAssignable && (
+        <ChipGroup>
+          {PARTS.map((part) => (
+            <Chip
+              key={part}
+              label={PART_LABELS[part]}
+              isSelected={draft.part === part}
+              onPress={() => updateDraft({ part: draft.part === part ? null : part })}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {draft.type === "transfer" && (
+        <ChipGroup>
+          <JarChip form={form} field="fromJarId" />
+          <JarChip form={form} field="toJarId" />
+        </ChipGroup>
+      )}
+      <ChipGroup>
+        <DateChip form={form} />
+        {isAssignable && list.jarPlan !== "none" && (
+          <JarChip form={form} field={draft.type === "purchase" ? "purchaseJarId" : "topUpJarId"} />
+        )}
+      </ChipGroup>
+      <Notice tone="error" message={errors.date} />
+    </VStack>
+  );
+}

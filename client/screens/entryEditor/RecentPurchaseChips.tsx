@@ -1,0 +1,44 @@
+import { useMemo, type ReactElement } from "react";
+
+import { Chip, ChipScroller } from "@/components/Chip";
+import { getPlanJars } from "@/domain/jars";
+import { toKeypadText } from "@/domain/keypadInput";
+import { getRecentPurchases } from "@/domain/recentPurchases";
+import type { Entry } from "@/domain/schemas/entry";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import type { EntryForm } from "./useEntryForm";
+
+export function RecentPurchaseChips({ form }: { form: EntryForm }): ReactElement | null {
+  const { list, jars, draft, updateDraft, otherEntries } = form;
+  const { formatAmount } = useMoneyFormat(list.currency);
+  const purchases = useMemo(() => getRecentPurchases(otherEntries), [otherEntries]);
+
+  function repeatPurchase({ amountMinor, note, part, jarId }: Entry): void {
+    const isJarInPlan = getPlanJars(list.jarPlan, jars).some(({ id }) => id === jarId);
+    updateDraft({
+      amountText: toKeypadText(amountMinor, list.currency),
+      note,
+      part,
+      purchaseJarId: isJarInPlan ? jarId : draft.purchaseJarId,
+    });
+  }
+
+  if (purchases.length === 0) return null;
+  return (
+    <ChipScroller>
+      {purchases.map((purchase, index) => {
+        const label = `${purchase.note} ${formatAmount(purchase.amountMinor)}`;
+        return (
+          <Chip
+            key={purchase.id}
+            label={label}
+            accessibilityLabel={`Repeat ${label}`}
+            icon={index === 0 ? "rotate-ccw" : undefined}
+            onPress={() => repeatPurchase(purchase)}
+          />
+        );
+      })}
+    </ChipScroller>
+  );
+}

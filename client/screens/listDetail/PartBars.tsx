@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { LabeledBar } from "@/components/LabeledBar";
+import { useTheme } from "@/context/ThemeContext";
+import { getFillRatio } from "@/domain/arithmetic";
+import type { Period } from "@/domain/ledger";
+import { getPartBreakdown, PART_LABELS } from "@/domain/parts";
+import { getPeriodLabels } from "@/domain/scheduleText";
+import type { Entry } from "@/domain/schemas/entry";
+import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
+
+interface PartBarsProps {
+  period: Period;
+  periodEntries: readonly Entry[];
+  currency: string;
+}
+
+function describeUnassigned(
+  unassignedMinor: number,
+  period: Period,
+  { formatAmount }: MoneyFormat,
+): string {
+  const sources = [
+    period.openingMinor !== 0 && getPeriodLabels(period.settings.interval).previous,
+    unassignedMinor !== period.openingMinor && "entries with no part",
+  ];
+  return `${unassignedMinor > 0 ? "Plus" : "Minus"} ${formatAmount(Math.abs(unassignedMinor))} from ${sources.filter(Boolean).join(" and ")}.`;
+}
+
+export function PartBars({ period, periodEntries, currency }: PartBarsProps): ReactElement | null {
+  const theme = useTheme();
+  const moneyFormat = useMoneyFormat(currency);
+  const { formatAmount, formatBalance } = moneyFormat;
+  const { parts, unassignedMinor } = getPartBreakdown(period, periodEntries);
+
+  if (parts.every((part) => part.availableMinor === 0 && part.remainingMinor === 0)) return null;
+  return (
+    <Card>
+      {parts.map(({ part, availableMinor, remainingMinor }, index) => (
+        <LabeledBar
+          key={part}
+          label={PART_LABELS[part]}
+          value={`${formatBalance(remainingMinor)} ${remainingMinor < 0 ? "its" : "left of"} ${formatAmount(availableMinor)}`}
+          fillRatio={getFillRatio(remainingMinor, availableMinor)}
+          color={theme.chart[index]}
+        />
+      ))}
+      {unassignedMinor !== 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {describeUnassigned(unassignedMinor, period, moneyFormat)}
+        </AppText>
+      )}
+    </Card>
+  );
+}

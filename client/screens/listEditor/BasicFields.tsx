@@ -1,0 +1,64 @@
+import { useCallback, type ReactElement } from "react";
+
+import { AmountInput } from "@/components/AmountInput";
+import { RowGroup } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { CoverPicker } from "@/components/CoverPicker";
+import { CurrencySelect } from "@/components/CurrencySelect";
+import { Field, TextField } from "@/components/Field";
+import { showToast } from "@/components/Toast";
+
+import type { ListForm } from "./useListForm";
+
+function explainFixedCurrency(): void {
+  showToast({
+    tone: "info",
+    message: "A list keeps its currency once it’s in use. Start another list for a different one.",
+  });
+}
+
+export function BasicFields({ form }: { form: ListForm }): ReactElement {
+  const { draft, updateDraft, errors, isSubmitted, isCurrencyFixed } = form;
+  const setCover = useCallback(
+    (coverRef: string) => updateDraft({ coverType: "illustration", coverRef }),
+    [updateDraft],
+  );
+  const setCurrency = useCallback((currency: string) => updateDraft({ currency }), [updateDraft]);
+
+  return (
+    <>
+      <CoverPicker value={draft.coverRef} onChange={setCover} />
+      <RowGroup>
+        <TextField
+          label="Name"
+          variant="bodyStrong"
+          selectTextOnFocus
+          value={draft.name}
+          onChangeText={(name) => updateDraft({ name })}
+          errorMessage={errors.name}
+        />
+        <Field
+          label="Allowance"
+          errorMessage={isSubmitted || draft.allowanceText !== "" ? errors.allowance : null}
+        >
+          <AmountInput
+            aria-label="Allowance"
+            currency={draft.currency}
+            value={draft.allowanceText}
+            onChangeText={(allowanceText) => updateDraft({ allowanceText })}
+          />
+          {isCurrencyFixed ? (
+            <Chip
+              label={draft.currency}
+              accessibilityLabel={`Currency, ${draft.currency}, fixed`}
+              icon="lock"
+              onPress={explainFixedCurrency}
+            />
+          ) : (
+            <CurrencySelect value={draft.currency} onChange={setCurrency} />
+          )}
+        </Field>
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { RowGroup } from "@/components/Card";
+import { Accent, Headline } from "@/components/Headline";
+import { Notice } from "@/components/Notice";
+import { Row } from "@/components/Row";
+import { Screen } from "@/components/Screen";
+import type { ListErrors } from "@/domain/listDraft";
+import type { MoneyList } from "@/domain/schemas/list";
+import type { RootStackScreenProps } from "@/navigation/routes";
+
+import { BasicFields } from "./BasicFields";
+import { OptionFields } from "./OptionFields";
+import { PendingChangeCard } from "./PendingChangeCard";
+import { ScheduleFields } from "./ScheduleFields";
+import { SplitFields } from "./SplitFields";
+import { useListForm, type ListForm } from "./useListForm";
+import { ListGate } from "../shared/ListGate";
+import { useListActions } from "../shared/useListActions";
+
+const FIELD_NAMES: Record<keyof ListErrors, string> = {
+  split: "the split",
+  name: "the name",
+  allowance: "the allowance",
+  customDays: "the number of days",
+  startDate: "the start date",
+  coverageNote: "what it has to cover",
+};
+
+/** Names the field that blocks saving, because its own message can be scrolled out of view. */
+function getSaveHint({ errors, isSubmitted }: ListForm): string | null {
+  const field = (Object.keys(FIELD_NAMES) as (keyof ListErrors)[]).find((name) => errors[name]);
+  return field && (isSubmitted || field === "split")
+    ? `Check ${FIELD_NAMES[field]} to save.`
+    : null;
+}
+
+function RemovalActions({ list }: { list: MoneyList }): ReactElement {
+  const { confirmArchive, confirmDelete } = useListActions(list);
+
+  return (
+    <RowGroup>
+      <Row icon="archive" label="Archive list" trailing={null} onPress={confirmArchive} />
+      <Row icon="trash-2" label="Delete list" isDestructive onPress={confirmDelete} />
+    </RowGroup>
+  );
+}
+
+function ListEditor({ list }: { list?: MoneyList }): ReactElement {
+  const form = useListForm(list);
+
+  return (
+    <Screen
+      title={list ? "Edit list" : "New list"}
+      kind="editor"
+      footer={
+        <>
+          <Notice tone="info" message={getSaveHint(form)} />
+          <Button
+            label="Save list"
+            disabled={form.errors.split !== null}
+            isBusy={form.isSaving}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Headline>
+        What do you <Accent>get</Accent>, and when?
+      </Headline>
+      {list && <PendingChangeCard list={list} edit={form.edit} />}
+      <BasicFields form={form} />
+      <ScheduleFields form={form} />
+      <OptionFields form={form} />
+      <SplitFields form={form} />
+      {list && <RemovalActions list={list} />}
+    </Screen>
+  );
+}
+
+export function ListEditorScreen({ route }: RootStackScreenProps<"ListEditor">): ReactElement {
+  if (!route.params) return <ListEditor />;
+  return <ListGate listId={route.params.listId}>{(list) => <ListEditor list={list} />}</ListGate>;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Notice } from "@/components/Notice";
+import { SectionLabel } from "@/components/SectionLabel";
+import { useToday } from "@/context/TodayContext";
+import { formatMediumDate } from "@/domain/dateFormat";
+import {
+  cancelPendingChange,
+  changesSettings,
+  getPendingChange,
+  type SettingsEdit,
+} from "@/domain/listChanges";
+import { getSplitAmounts } from "@/domain/parts";
+import { formatFrequency } from "@/domain/scheduleText";
+import type { MoneyList } from "@/domain/schemas/list";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import { useSaveList } from "../shared/useSaveList";
+
+export function PendingChangeCard({
+  list,
+  edit,
+}: {
+  list: MoneyList;
+  edit: SettingsEdit;
+}): ReactElement | null {
+  const today = useToday();
+  const { formatAmount } = useMoneyFormat(list.currency);
+  const { saveList } = useSaveList();
+  const pendingChange = getPendingChange(list, today);
+
+  if (!pendingChange) return null;
+  const { settings, startDate } = pendingChange;
+  const split = getSplitAmounts(settings)
+    .map((amountMinor) => formatAmount(amountMinor))
+    .join(" / ");
+
+  return (
+    <Card isTinted>
+      <SectionLabel>Coming up · {formatMediumDate(startDate, today)}</SectionLabel>
+      <AppText variant="title">
+        {formatAmount(settings.allowanceMinor)} {formatFrequency(settings)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        Split {split}.{" "}
+        {settings.carryOver ? "What’s left over is kept." : "It starts fresh each time."}
+      </AppText>
+      {changesSettings(list, edit, today) && (
+        <Notice tone="warning" message="Saving what you changed below cancels this." />
+      )}
+      <Button
+        label="Cancel this change"
+        size="small"
+        onPress={() => saveList(cancelPendingChange(list, today))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { RowGroup } from "@/components/Card";
+import { TextField } from "@/components/Field";
+import { Row } from "@/components/Row";
+import { SectionLabel } from "@/components/SectionLabel";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Select } from "@/components/Select";
+import { VStack } from "@/components/Stack";
+import { WeekdayPicker } from "@/components/WeekdayPicker";
+import { useToday } from "@/context/TodayContext";
+import { MAX_RESET_MONTH_DAY } from "@/domain/limits";
+import { usesResetWeekday } from "@/domain/schedule";
+import { describeFirstPeriods, formatMonthDay } from "@/domain/scheduleText";
+import type { Interval } from "@/domain/schemas/list";
+
+import type { ListForm } from "./useListForm";
+
+const INTERVAL_GROUPS = [
+  { value: "weekly", label: "Weekly" },
+  { value: "monthly", label: "Monthly" },
+  { value: "other", label: "Other" },
+] as const;
+
+const OTHER_INTERVALS: { value: Interval; label: string }[] = [
+  { value: "daily", label: "Every day" },
+  { value: "fortnightly", label: "Every two weeks" },
+  { value: "yearly", label: "Every year" },
+  { value: "custom", label: "Every few days" },
+];
+
+const MONTH_DAY_OPTIONS = Array.from({ length: MAX_RESET_MONTH_DAY }, (_, index) => ({
+  value: index + 1,
+  label: `The ${formatMonthDay(index + 1)}`,
+}));
+
+export function ScheduleFields({ form }: { form: ListForm }): ReactElement {
+  const today = useToday();
+  const { draft, updateDraft, edit, errors, savedList } = form;
+  const otherInterval = OTHER_INTERVALS.find(({ value }) => value === draft.interval);
+
+  return (
+    <VStack gap="md">
+      <SegmentedControl<Interval | "other">
+        accessibilityLabel="Interval"
+        options={INTERVAL_GROUPS}
+        value={otherInterval ? "other" : draft.interval}
+        onChange={(group) =>
+          updateDraft({
+            interval: group === "other" ? (otherInterval?.value ?? "fortnightly") : group,
+          })
+        }
+      />
+      {draft.interval !== "weekly" && (
+        <RowGroup>
+          {otherInterval && (
+            <Select
+              title="How often"
+              options={OTHER_INTERVALS}
+              value={draft.interval}
+              onChange={(interval) => updateDraft({ interval })}
+              renderTrigger={(openPicker) => (
+                <Row label="How often" value={otherInterval.label} onPress={openPicker} />
+              )}
+            />
+          )}
+          {draft.interval === "monthly" && (
+            <Select
+              title="New allowance on"
+              options={MONTH_DAY_OPTIONS}
+              value={draft.resetMonthDay}
+              onChange={(resetMonthDay) => updateDraft({ resetMonthDay })}
+              renderTrigger={(openPicker) => (
+                <Row
+                  label="New allowance on"
+                  value={MONTH_DAY_OPTIONS[draft.resetMonthDay - 1].label}
+                  onPress={openPicker}
+                />
+              )}
+            />
+          )}
+          {draft.interval === "custom" && (
+            <TextField
+              label="Days between allowances"
+              variant="bodyStrong"
+              inputMode="numeric"
+              selectTextOnFocus
+              value={draft.customDaysText}
+              onChangeText={(customDaysText) => updateDraft({ customDaysText })}
+              errorMessage={errors.customDays}
+            />
+          )}
+        </RowGroup>
+      )}
+      {usesResetWeekday(draft) && (
+        <VStack gap="xs">
+          <SectionLabel>
+            {draft.interval === "weekly" ? "New allowance every" : "New allowance every other"}
+          </SectionLabel>
+          <WeekdayPicker
+            role="radio"
+            selectedWeekdays={[draft.resetWeekday]}
+            onPress={(resetWeekday) => updateDraft({ resetWeekday })}
+          />
+        </VStack>
+      )}
+      {!savedList && !errors.customDays && (
+        <AppText variant="caption" color="textSecondary">
+          {describeFirstPeriods(edit.settings, edit.startDate, today)}
+        </AppText>
+      )}
+    </VStack>
+  );
+}

@@ -1,0 +1,127 @@
+import { useRef, useState, type ReactElement } from "react";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from "react-native";
+import Onboarding from "react-native-onboarding-swiper";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { ScreenBody } from "@/components/ScreenBody";
+import { HStack, VStack } from "@/components/Stack";
+import { RADIUS, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
+import { useChangeSettings } from "@/hooks/useSettings";
+import type { RootStackScreenProps } from "@/navigation/routes";
+
+import { OnboardingPage } from "./OnboardingPage";
+import { ONBOARDING_PAGES } from "./onboardingPages";
+
+function PageDots({ pageIndex }: { pageIndex: number }): ReactElement {
+  const theme = useTheme();
+
+  return (
+    <HStack
+      gap="xs"
+      justify="center"
+      accessible
+      role="img"
+      aria-label={`Page ${pageIndex + 1} of ${ONBOARDING_PAGES.length}`}
+    >
+      {ONBOARDING_PAGES.map(({ label }, index) => (
+        <View
+          key={label}
+          style={[
+            styles.dot,
+            index === pageIndex && styles.currentDot,
+            { backgroundColor: index === pageIndex ? theme.accent : theme.border },
+          ]}
+        />
+      ))}
+    </HStack>
+  );
+}
+
+export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboarding">): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const changeSettings = useChangeSettings();
+  const swiper = useRef<Onboarding>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  async function finishOnboarding(routeNames: ("Tabs" | "ListEditor")[]): Promise<void> {
+    if (await changeSettings({ onboardingCompleted: true })) {
+      navigation.reset({
+        index: routeNames.length - 1,
+        routes: routeNames.map((name) => ({ name })),
+      });
+    }
+  }
+
+  // The swiper calls `pageIndexCallback` during render, so the index comes from the scroll offset.
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setPageIndex(Math.round(nativeEvent.contentOffset.x / width));
+  }
+
+  return (
+    <VStack fill>
+      <ScreenBody
+        isScrollable={false}
+        footer={
+          <>
+            <PageDots pageIndex={pageIndex} />
+            {pageIndex < ONBOARDING_PAGES.length - 1 ? (
+              <Button
+                label="Next"
+                onPress={() => swiper.current?.goToPage(pageIndex + 1, !isMotionReduced)}
+              />
+            ) : (
+              <Button
+                label="Create first list"
+                onPress={() => finishOnboarding(["Tabs", "ListEditor"])}
+              />
+            )}
+          </>
+        }
+      >
+        <Onboarding
+          ref={swiper}
+          controlStatusBar={false}
+          showPagination={false}
+          containerStyles={styles.page}
+          imageContainerStyles={styles.pageContent}
+          flatlistProps={{
+            onScroll: handleScroll,
+            bounces: false,
+            initialNumToRender: ONBOARDING_PAGES.length,
+          }}
+          pages={ONBOARDING_PAGES.map((content, index) => ({
+            backgroundColor: theme.background,
+            image: <OnboardingPage content={content} isVisible={index === pageIndex} />,
+            title: <></>,
+            subtitle: <></>,
+          }))}
+        />
+      </ScreenBody>
+      <View style={[styles.skip, { top: insets.top + SPACING.sm }]}>
+        <Chip label="Skip" onPress={() => finishOnboarding(["Tabs"])} />
+      </View>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The swiper gives each page the window's height, which would extend under the footer.
+  page: { maxHeight: "100%" },
+  pageContent: { flex: 1, paddingBottom: 0 },
+  skip: { position: "absolute", right: SPACING.lg },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
+  currentDot: { width: 20 },
+});
