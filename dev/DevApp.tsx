@@ -1,0 +1,48 @@
+import { useEffect, useReducer, useState, type ReactElement } from "react";
+import { Modal, StyleSheet, View, type GestureResponderEvent } from "react-native";
+
+import { App } from "@/App";
+import { deviceAppLifecycle } from "@/services/device/appLifecycle";
+
+import { DevController, type DevEnvironment } from "./DevController";
+import { DevPanel } from "./panel/DevPanel";
+
+interface DevAppProps {
+  environment: DevEnvironment;
+  onReady?: (controller: DevController) => void;
+}
+
+const PANEL_TOUCH_COUNT = 3;
+
+/** The app with its dev services. A three-finger touch opens the dev panel. */
+export function DevApp({ environment, onReady }: DevAppProps): ReactElement {
+  const [mountCount, remountApp] = useReducer((count: number) => count + 1, 0);
+  const [controller] = useState(() => new DevController(environment, remountApp));
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+
+  useEffect(
+    () => deviceAppLifecycle.subscribe(environment.fakes.appLifecycle.setState),
+    [environment],
+  );
+  useEffect(() => onReady?.(controller), [controller, onReady]);
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    if (event.nativeEvent.touches.length === PANEL_TOUCH_COUNT) setIsPanelOpen(true);
+  }
+
+  return (
+    <View style={styles.root} onTouchStart={handleTouchStart}>
+      <App key={mountCount} services={environment.services} />
+      <Modal
+        visible={isPanelOpen}
+        animationType="slide"
+        presentationStyle="pageSheet"
+        onRequestClose={() => setIsPanelOpen(false)}
+      >
+        <DevPanel controller={controller} onClose={() => setIsPanelOpen(false)} />
+      </Modal>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: "hidden" } });
