@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import type { AppOptions } from "./e2e/support/fixtures";
 import { getChromiumPath } from "./scripts/chromium";
 
-const port = Number(process.env.E2E_PORT ?? 8190);
+const port = 8190;
 const SCENE_FILES = "scenes/*.scenes.ts";
 
 export default defineConfig<AppOptions>({
@@ -19,6 +19,8 @@ export default defineConfig<AppOptions>({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     timezoneId: "America/New_York",
+    // A new context starts a new browser window, which takes longer than most tests.
+    reuseContext: true,
     actionTimeout: 10_000,
     launchOptions: { executablePath: getChromiumPath(), args: ["--disable-gpu"] },
   },

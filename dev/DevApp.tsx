@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Modal, StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { App } from "@/App";
@@ -14,9 +14,19 @@ interface DevAppProps {
 
 const PANEL_TOUCH_COUNT = 3;
 
+/** Returns a React key, and a function that changes it and resolves after the next commit. */
+function useRemount(): [number, () => Promise<void>] {
+  const [resolvers, setResolvers] = useState<(() => void)[]>([]);
+  useEffect(() => resolvers.at(-1)?.(), [resolvers]);
+  return [
+    resolvers.length,
+    () => new Promise((resolve) => setResolvers((current) => [...current, resolve])),
+  ];
+}
+
 /** The app with its dev services. A three-finger touch opens the dev panel. */
 export function DevApp({ environment, onReady }: DevAppProps): ReactElement {
-  const [mountCount, remountApp] = useReducer((count: number) => count + 1, 0);
+  const [mountCount, remountApp] = useRemount();
   const [controller] = useState(() => new DevController(environment, remountApp));
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 

@@ -28,7 +28,7 @@ export class DevController {
 
   constructor(
     readonly environment: DevEnvironment,
-    private readonly remountApp: () => void,
+    private readonly remountApp: () => Promise<void>,
   ) {}
 
   async loadJournal(journal: Partial<Journal>, settings: Partial<Settings> = {}): Promise<void> {
@@ -38,7 +38,7 @@ export class DevController {
       settingsChanged({ onboardingCompleted: true, ...settings }),
     ];
     await store.dispatch(commitActions(actions, { overwriteUnreadable: true }));
-    this.remountApp();
+    await this.remountApp();
   }
 
   loadSample(name: SampleName, settings?: Partial<Settings>): Promise<void> {

@@ -8,11 +8,11 @@ import type { Journal } from "@/domain/schemas/journal";
 import type { Settings } from "@/domain/schemas/settings";
 import { navigationRef } from "@/navigation/routes";
 
-import { DevOptions } from "../dev/DevOptions";
-import { createFakeServices, type FakeServices } from "../dev/fakes";
 import { flushUpdates } from "./interactions";
 import { MockStorage } from "./MockStorage";
 import { createSeededStorage, readStoredJournal } from "./stores";
+import { DevOptions } from "../dev/DevOptions";
+import { createFakeServices, type FakeServices } from "../dev/fakes";
 
 export interface RenderOptions {
   /** Without `journal` or `storage`, the app starts as a fresh install. */
@@ -29,8 +29,18 @@ export interface RenderOptions {
 }
 
 /** Renders the whole app with fake services. The default date is Thursday 14 January 2027. */
-export async function renderApp({ journal, settings, storage: initialStorage, today = "2027-01-14", options: optionValues = {}, route, prepareServices }: RenderOptions = {}) {
-  const storage = journal ? await createSeededStorage(journal, { settings: { onboardingCompleted: true, ...settings } }) : (initialStorage ?? new MockStorage());
+export async function renderApp({
+  journal,
+  settings,
+  storage: initialStorage,
+  today = "2027-01-14",
+  options: optionValues = {},
+  route,
+  prepareServices,
+}: RenderOptions = {}) {
+  const storage = journal
+    ? await createSeededStorage(journal, { settings: { onboardingCompleted: true, ...settings } })
+    : (initialStorage ?? new MockStorage());
   const options = new DevOptions();
   const services = createFakeServices(options, { storage, generateId: randomUUID });
   Object.entries(optionValues).forEach(([name, value]) => options.setOption(name, value));
@@ -52,10 +62,12 @@ export async function renderApp({ journal, settings, storage: initialStorage, to
   const app = {
     services,
     storage,
-    navigate: (name: string, params?: object) => runUpdate(() => navigationRef.dispatch(CommonActions.navigate(name, params))),
+    navigate: (name: string, params?: object) =>
+      runUpdate(() => navigationRef.dispatch(CommonActions.navigate(name, params))),
     setOption: (name: string, value: string) => runUpdate(() => options.setOption(name, value)),
     setToday: (date: string) => runUpdate(() => services.clock.setNow(toLocalNoon(date))),
-    setLifecycleState: (state: "active" | "inactive" | "background") => runUpdate(() => services.appLifecycle.setState(state)),
+    setLifecycleState: (state: "active" | "inactive" | "background") =>
+      runUpdate(() => services.appLifecycle.setState(state)),
     getRouteName: () => navigationRef.getCurrentRoute()?.name,
     readJournal: () => readStoredJournal(storage),
     async restart() {

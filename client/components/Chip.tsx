@@ -13,6 +13,8 @@ interface ChipProps {
   onPress: () => void;
   accessibilityLabel?: string;
   icon?: IconName;
+  /** Follows `label` and is never truncated. */
+  suffix?: string;
   /** Makes the chip a toggle. Omit it for a chip that performs an action. */
   isSelected?: boolean;
   /** Shows a chevron, for a chip that opens a picker. */
@@ -24,6 +26,7 @@ export function Chip({
   onPress,
   accessibilityLabel = label,
   icon,
+  suffix,
   isSelected,
   hasMenu,
 }: ChipProps): ReactElement {
@@ -51,6 +54,11 @@ export function Chip({
         >
           {label}
         </AppText>
+        {suffix !== undefined && (
+          <AppText variant="captionStrong" color={contentColor}>
+            {suffix}
+          </AppText>
+        )}
         {hasMenu && <Icon name="chevron-down" size={15} color={contentColor} />}
       </View>
     </Touchable>

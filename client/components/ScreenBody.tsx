@@ -10,6 +10,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_MARGIN, SPACING, type SpacingToken } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
+import { StatusBarBackdrop } from "./StatusBarBackdrop";
+
 export interface ScreenBodyProps {
   children: ReactNode;
   /** Pinned to the bottom edge, and above the keyboard while that is open. */
@@ -27,6 +29,8 @@ interface LayoutProps {
   hasTabBar?: boolean;
 }
 
+const BANNER_SCROLL_THRESHOLD = 100;
+
 /** The scrolling content and the footer that every screen shares. */
 export function ScreenBody({
   children,
@@ -40,6 +44,7 @@ export function ScreenBody({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isBannerScrolled, setIsBannerScrolled] = useState(false);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const footerInset = Math.max(bottomInset - SPACING.md, 0);
 
@@ -49,6 +54,13 @@ export function ScreenBody({
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
+          scrollEventThrottle={16}
+          onScroll={
+            banner
+              ? ({ nativeEvent }) =>
+                  setIsBannerScrolled(nativeEvent.contentOffset.y > BANNER_SCROLL_THRESHOLD)
+              : undefined
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
@@ -68,6 +80,7 @@ export function ScreenBody({
       ) : (
         children
       )}
+      {banner && <StatusBarBackdrop isVisible={isBannerScrolled} />}
       {footer && (
         <KeyboardStickyView
           offset={{ opened: footerInset }}

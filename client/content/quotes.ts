@@ -19,3 +19,8 @@ export function getDailyQuote(date: IsoDate): Quote {
   const dayOfYear = countDays({ startDate: buildDate(getYear(date), 1, 1), endDate: date });
   return QUOTES[dayOfYear % QUOTES.length];
 }
+
+/** Returns the author and the book's title, without the chapter details that follow it in `source`. */
+export function formatShortAttribution({ author, source }: Quote): string {
+  return `${author}, ${source.split(",")[0]}`;
+}

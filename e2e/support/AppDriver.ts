@@ -33,8 +33,11 @@ export class AppDriver {
     options,
   }: LaunchOptions = {}) {
     await this.page.goto("/");
-    await this.waitUntilRendered();
+    await this.page.waitForFunction(() => window.devController !== undefined);
     await this.setNow(now);
+    for (const [name, value] of Object.entries({ ...this.defaultOptions, ...options })) {
+      await this.setOption(name, value);
+    }
     await this.page.evaluate(
       async (seed) => {
         if (seed.sample) await window.devController.loadSample(seed.sample, seed.settings);
@@ -42,9 +45,7 @@ export class AppDriver {
       },
       { journal, sample, settings },
     );
-    for (const [name, value] of Object.entries({ ...this.defaultOptions, ...options }))
-      await this.setOption(name, value);
-    await this.restart();
+    await this.waitUntilRendered();
   }
 
   /** Closes and reopens the app. Only stored data survives. */

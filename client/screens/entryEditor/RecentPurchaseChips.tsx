@@ -28,12 +28,13 @@ export function RecentPurchaseChips({ form }: { form: EntryForm }): ReactElement
   return (
     <ChipScroller>
       {purchases.map((purchase, index) => {
-        const label = `${purchase.note} ${formatAmount(purchase.amountMinor)}`;
+        const amount = formatAmount(purchase.amountMinor);
         return (
           <Chip
             key={purchase.id}
-            label={label}
-            accessibilityLabel={`Repeat ${label}`}
+            label={purchase.note}
+            suffix={amount}
+            accessibilityLabel={`Repeat ${purchase.note} ${amount}`}
             icon={index === 0 ? "rotate-ccw" : undefined}
             onPress={() => repeatPurchase(purchase)}
           />

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/layout";
-import { getDailyQuote } from "@/content/quotes";
+import { formatShortAttribution, getDailyQuote } from "@/content/quotes";
 import { useToday } from "@/context/TodayContext";
 
 export function DailyQuote(): ReactElement {
@@ -21,7 +21,7 @@ export function DailyQuote(): ReactElement {
         “{quote.text}”
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
-        {quote.author}, {quote.source}
+        {formatShortAttribution(quote)}
       </AppText>
     </Touchable>
   );

@@ -62,7 +62,7 @@ it("matches the wallet without adding to spending", async () => {
   await press("Match it");
 
   expectText("$1.46 a day for 5 days");
-  expectText("$0.00");
+  expectText("$0.00 spent this week");
 });
 
 it("warns when a checked purchase does not fit", async () => {

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { RowGroup } from "@/components/Card";
+import { AppText } from "@/components/AppText";
+import { Chip } from "@/components/Chip";
 import { EntryList } from "@/components/EntryList";
+import { Accent } from "@/components/Headline";
 import { IconButton } from "@/components/IconButton";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
-import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { VStack } from "@/components/Stack";
+import { HStack, VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
 import { formatDateRange, formatShortDate } from "@/domain/dateFormat";
 import { getPeriodLabels } from "@/domain/scheduleText";
@@ -55,16 +56,20 @@ function PeriodOverview({
       )}
       <ListActions list={list} />
       <PartBars period={period} periodEntries={periodEntries} currency={list.currency} />
-      <RowGroup>
-        <Row label={`Spent ${periodName}`} value={formatAmount(period.spentMinor)} />
-        {list.coverageNote !== "" && <Row label="It has to cover" value={list.coverageNote} />}
+      {list.coverageNote !== "" && (
+        <Notice tone="info" message={`It has to cover: ${list.coverageNote}`} />
+      )}
+      <HStack wrap justify="space-between">
+        <AppText variant="title">
+          <Accent>{formatAmount(period.spentMinor)}</Accent> spent {periodName}
+        </AppText>
         {isOngoing && (
-          <Row
+          <Chip
             label="Match my wallet"
             onPress={() => navigation.navigate("MatchWallet", { listId: list.id })}
           />
         )}
-      </RowGroup>
+      </HStack>
     </>
   );
 }

@@ -22,7 +22,8 @@ export const ONBOARDING_PAGES: readonly OnboardingContent[] = [
     label: "Yours alone",
     headline: (
       <>
-        Some for now, <Accent>some for later</Accent>.
+        Some for now,{"\n"}
+        <Accent>some for later</Accent>.
       </>
     ),
     message:
@@ -33,7 +34,8 @@ export const ONBOARDING_PAGES: readonly OnboardingContent[] = [
     label: "Before you start",
     headline: (
       <>
-        It’s a notebook, <Accent>not a bank</Accent>.
+        It’s a notebook,{"\n"}
+        <Accent>not a bank</Accent>.
       </>
     ),
     message:
