@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { useTheme } from "@/context/ThemeContext";
+import type { ChartGeometry } from "@/domain/chartGeometry";
+
+import { ChartMarker, type MarkerStyle } from "./ChartMarker";
+import { ChartText, useChartTextMetrics } from "./ChartText";
+
+interface ChartPlotProps {
+  geometry: ChartGeometry;
+  points: readonly { marker?: MarkerStyle }[];
+  referenceLabel?: string;
+}
+
+const AXIS_LABEL_WIDTH = 100;
+
+/** The part of a line chart that does not depend on the selected point. */
+export const ChartPlot = memo(function ChartPlot({
+  geometry,
+  points,
+  referenceLabel,
+}: ChartPlotProps): ReactElement {
+  const theme = useTheme();
+  const { lineHeight } = useChartTextMetrics();
+  const { plot, valueTicks, axisLabels, coordinates, isDense, zeroY } = geometry;
+  const defaultMarker: MarkerStyle | null = isDense
+    ? null
+    : { shape: "circle", color: theme.accent };
+  const getRulePath = (y: number): string => `M${plot.left} ${y}H${plot.right}`;
+
+  return (
+    <>
+      <Svg width="100%" height="100%">
+        <Path d={valueTicks.map(({ y }) => getRulePath(y)).join("")} stroke={theme.border} />
+        {zeroY < plot.bottom && <Path d={getRulePath(zeroY)} stroke={theme.textSecondary} />}
+        <Path d={geometry.areaPath} fill={theme.accent} fillOpacity={0.13} />
+        {referenceLabel !== undefined && (
+          <Path
+            d={getRulePath(geometry.referenceY)}
+            stroke={theme.textSecondary}
+            strokeDasharray="4 4"
+          />
+        )}
+        <Path
+          d={geometry.linePath}
+          fill="none"
+          stroke={theme.accent}
+          strokeWidth={isDense ? 1.75 : 2.5}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        />
+      </Svg>
+      {valueTicks.map(({ y, label }) => (
+        <ChartText key={y} style={[styles.label, { top: y - lineHeight / 2 }]}>
+          {label}
+        </ChartText>
+      ))}
+      {axisLabels.map(({ x, label }) => (
+        <ChartText
+          key={x}
+          align="center"
+          style={[styles.axisLabel, { left: x - AXIS_LABEL_WIDTH / 2 }]}
+        >
+          {label}
+        </ChartText>
+      ))}
+      {referenceLabel !== undefined && (
+        <ChartText style={[styles.referenceLabel, { left: plot.left }]}>
+          --- {referenceLabel}
+        </ChartText>
+      )}
+      {points.map(
+        ({ marker = defaultMarker }, index) =>
+          marker && <ChartMarker key={index} {...marker} center={coordinates[index]} />,
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { position: "absolute", left: 0 },
+  axisLabel: { position: "absolute", bottom: 0, width: AXIS_LABEL_WIDTH },
+  referenceLabel: { position: "absolute", top: -4 },
+});
