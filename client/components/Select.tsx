@@ -6,6 +6,7 @@ import { BUTTON_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useOverlay } from "@/context/OverlayContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsLocked } from "@/hooks/useIsLocked";
 
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
@@ -70,7 +71,10 @@ function WheelSelect<T extends string | number>({
   });
 }
 
-/** Android's picker is a spinner that opens a dialog. The spinner is hidden and opened with `focus`. */
+/**
+ * Android's picker is a spinner that opens a dialog. The spinner is hidden and opened with `focus`.
+ * Unmounting it closes the dialog, which would otherwise stay above the lock screen.
+ */
 function DialogSelect<T extends string | number>({
   title,
   options,
@@ -79,21 +83,24 @@ function DialogSelect<T extends string | number>({
   renderTrigger,
 }: SelectProps<T>): ReactNode {
   const [picker, setPicker] = useState<Picker<T> | null>(null);
+  const isLocked = useIsLocked();
 
   return (
     <View>
       {renderTrigger(() => picker?.focus())}
-      <View style={styles.hiddenSpinner} aria-hidden>
-        <Picker
-          ref={setPicker}
-          mode="dialog"
-          prompt={title}
-          selectedValue={value}
-          onValueChange={(_value, index) => onChange(options[index].value)}
-        >
-          {renderItems(options)}
-        </Picker>
-      </View>
+      {!isLocked && (
+        <View style={styles.hiddenSpinner} aria-hidden>
+          <Picker
+            ref={setPicker}
+            mode="dialog"
+            prompt={title}
+            selectedValue={value}
+            onValueChange={(_value, index) => onChange(options[index].value)}
+          >
+            {renderItems(options)}
+          </Picker>
+        </View>
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { isDarkTheme } from "@/constants/theme";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsLocked } from "@/hooks/useIsLocked";
 
 import type { DateTimePickerProps } from "../dateTimePicker";
 
@@ -20,6 +21,8 @@ function AndroidDateTimePicker({
   onClose,
 }: DateTimePickerProps): null {
   const { uses24HourClock } = useLocale();
+  const isLocked = useIsLocked();
+  const cancelSelection = useEffectEvent(() => onClose(null));
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -29,13 +32,20 @@ function AndroidDateTimePicker({
       is24Hour: uses24HourClock,
       onValueChange: (_event, selectedValue) => onClose(selectedValue),
       onDismiss: () => onClose(null),
+      onError: () => onClose(null),
     }),
   );
 
   useEffect(() => {
+    // The dialog has its own window, which would stay above the lock screen.
+    if (isLocked) {
+      cancelSelection();
+      return undefined;
+    }
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+    // `dismiss` rejects once the activity has stopped, as it has when the app locks.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [isLocked, mode]);
 
   return null;
 }

@@ -1,0 +1,22 @@
+import { expect, test } from "./support/fixtures";
+
+test("the app lock hides every figure after a restart until the user unlocks", async ({
+  app,
+  page,
+}) => {
+  await app.launch({ sample: "Typical" });
+  await app.navigate("Settings");
+  await app.press(/^App lock/);
+  await app.expectText("App lock is on.");
+  await app.setOption("Authentication", "canceled");
+
+  await app.restart();
+
+  await app.expectText("Tuckjar is locked.");
+  expect(await page.locator("body").ariaSnapshot()).not.toMatch(/\$\d/);
+
+  await app.setOption("Authentication", "success");
+  await app.press("Unlock");
+
+  await expect.poll(() => page.locator("body").ariaSnapshot()).toMatch(/\$\d/);
+});
