@@ -86,3 +86,9 @@ export const LESSONS = [
 
 /** The display title of each URL in a lesson's `sourceLinks`. */
 export const SOURCE_TITLES: Readonly<Record<string, string>> = sourceTitles;
+
+export function getContent(contentId: string): Content {
+  const content = [...GUIDES, ...LESSONS].find(({ id }) => id === contentId);
+  if (!content) throw new Error(`contentId must be a guide or lesson id, received ${contentId}`);
+  return content;
+}

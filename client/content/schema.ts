@@ -209,7 +209,7 @@ const contentSchema = z.strictObject({
   id: slugSchema,
   topic: z.enum(TOPICS),
   title: plainTextSchema.max(30),
-  summary: bodyTextSchema.max(120),
+  summary: plainTextSchema.max(120),
   cover: z.strictObject({ illustration: illustrationSchema, gradient: z.enum(GRADIENT_NAMES) }),
   pages: z.array(pageSchema),
   activity: activitySchema,

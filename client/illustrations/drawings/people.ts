@@ -31,6 +31,23 @@ export function drawPerson(): string {
   `;
 }
 
+export function drawClassmate(): string {
+  return `
+    ${drawGroundShadow(38)}
+    <circle cx="39" cy="23" r="11" fill="${darkBrown}"/>
+    <circle cx="81" cy="23" r="11" fill="${darkBrown}"/>
+    <path d="M24 103q0-30 26-30h20q26 0 26 30 0 5-5 5H29q-5 0-5-5Z" fill="${cream}"/>
+    ${drawStroke("M33 89h54M29 100h62", purple, 4.5)}
+    <rect x="52" y="62" width="16" height="18" rx="8" fill="${tan}"/>
+    <g transform="translate(60 47) scale(1.35)">
+      ${drawFace(tan)}
+      <path d="M-17-2q0-17 17-17T17-2Q6-4 2-11-4-3-17-2Z" fill="${darkBrown}"/>
+    </g>
+    ${drawSparkle(104, 52, 6)}
+    ${drawSparkle(16, 58, 4)}
+  `;
+}
+
 export function drawFriends(): string {
   return `
     ${drawGroundShadow(54)}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from "react";
+
+import { RowGroup } from "@/components/Card";
+import { getHabitCost, WEEKS_PER_YEAR } from "@/domain/activities";
+
+import type { ActivityProps } from "./activityProps";
+import { CoinRow } from "./CoinRow";
+import { ResultCard } from "./ResultCard";
+import { AmountRow, ValueRow } from "./StepperRow";
+import { useAmountField } from "./useNumberField";
+import { usePriceFormat } from "./usePriceFormat";
+
+const MAX_TIMES_PER_WEEK = 28;
+
+export function HabitCostActivity({
+  activity,
+  currency,
+}: ActivityProps<"habitCost">): ReactElement {
+  const { formatPrice, getPriceParts } = usePriceFormat(currency);
+  const price = useAmountField(activity.priceHundredths, currency);
+  const [timesPerWeek, setTimesPerWeek] = useState(activity.timesPerWeek);
+  const { weeklyMinor, yearlyMinor } = getHabitCost(price.value, timesPerWeek);
+  const result = {
+    figure: getPriceParts(yearlyMinor),
+    caption: `${timesPerWeek} × ${formatPrice(price.value)} is ${formatPrice(weeklyMinor)} a week, for ${WEEKS_PER_YEAR} weeks.`,
+  };
+
+  return (
+    <>
+      <ResultCard label="In a year" result={price.errorMessage ? null : result}>
+        <CoinRow count={timesPerWeek} />
+      </ResultCard>
+      <RowGroup>
+        <AmountRow label="Each time" field={price} currency={currency} />
+        <ValueRow
+          label="Times a week"
+          range={{
+            value: timesPerWeek,
+            setValue: setTimesPerWeek,
+            step: 1,
+            min: 0,
+            max: MAX_TIMES_PER_WEEK,
+          }}
+        >
+          {timesPerWeek}
+        </ValueRow>
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Card, RowGroup } from "@/components/Card";
+import { ProgressBar } from "@/components/ProgressBar";
+import { HStack, VStack } from "@/components/Stack";
+import { useAnnouncement } from "@/components/useAnnouncement";
+import { useTheme } from "@/context/ThemeContext";
+import { rebalancePercents } from "@/domain/activities";
+import { getFillRatio, splitByPercents } from "@/domain/arithmetic";
+import { PART_LABELS } from "@/domain/parts";
+import { PARTS } from "@/domain/schemas/entry";
+
+import type { ActivityProps } from "./activityProps";
+import { AmountRow, ValueRow } from "./StepperRow";
+import { useAmountField } from "./useNumberField";
+import { usePriceFormat } from "./usePriceFormat";
+
+const PERCENT_RANGE = { step: 5, min: 0, max: 100 };
+
+export function SplitPlanActivity({
+  activity,
+  currency,
+}: ActivityProps<"splitPlan">): ReactElement {
+  const theme = useTheme();
+  const { formatPrice } = usePriceFormat(currency);
+  const amount = useAmountField(activity.amountHundredths, currency);
+  const [percents, setPercents] = useState([
+    activity.essentialsPercent,
+    activity.funPercent,
+    activity.laterPercent,
+  ]);
+  const shareTexts = splitByPercents(amount.value, percents).map(formatPrice);
+  const summary = PARTS.map((part, index) => `${PART_LABELS[part]} ${shareTexts[index]}`).join(
+    ", ",
+  );
+  useAnnouncement(amount.errorMessage ? null : summary);
+
+  return (
+    <>
+      <Card accessible>
+        {PARTS.map((part, index) => (
+          <VStack key={part}>
+            <HStack wrap gap="xs" justify="space-between" align="baseline">
+              <AppText variant="bodyStrong">{PART_LABELS[part]}</AppText>
+              <AppText variant="title">{amount.errorMessage ? "?" : shareTexts[index]}</AppText>
+            </HStack>
+            <ProgressBar
+              fillRatio={getFillRatio(percents[index], 100)}
+              color={theme.chart[index]}
+            />
+          </VStack>
+        ))}
+      </Card>
+      <RowGroup>
+        <AmountRow label="Money to split" field={amount} currency={currency} />
+        {PARTS.map((part, index) => (
+          <ValueRow
+            key={part}
+            label={PART_LABELS[part]}
+            range={{
+              ...PERCENT_RANGE,
+              value: percents[index],
+              setValue: (percent) => setPercents(rebalancePercents(percents, index, percent)),
+            }}
+          >
+            {percents[index]}%
+          </ValueRow>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

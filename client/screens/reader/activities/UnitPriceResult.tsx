@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { InverseCard } from "@/components/InverseCard";
+import { HStack, VStack } from "@/components/Stack";
+import { useAnnouncement } from "@/components/useAnnouncement";
+import type { Rate, UnitPriceComparison } from "@/domain/activities";
+import { getFillRatio } from "@/domain/arithmetic";
+
+import type { ActivityProps } from "./activityProps";
+import { ResultBar } from "./ResultBar";
+import { MISSING_INPUT_MESSAGE } from "./ResultCard";
+import { usePriceFormat } from "./usePriceFormat";
+
+interface UnitPriceResultProps extends ActivityProps<"unitPrice"> {
+  /** Null while a field is invalid. */
+  comparison: UnitPriceComparison | null;
+}
+
+export function UnitPriceResult({
+  activity,
+  currency,
+  comparison,
+}: UnitPriceResultProps): ReactElement {
+  const { formatPrice } = usePriceFormat(currency);
+  const { options, unitName } = activity;
+  const { unitCount = 1, rates = [] } = comparison ?? {};
+  const highestMinor = Math.max(...rates.map((rate) => rate.amountMinor));
+
+  function describeComparison(): string {
+    if (!comparison) return MISSING_INPUT_MESSAGE;
+    if (comparison.cheaperIndex === null) return `It’s a tie: the same price per ${unitName}.`;
+    return `“${options[comparison.cheaperIndex].label}” costs less per ${unitName}.`;
+  }
+
+  function formatRate(rate: Rate | undefined): string {
+    if (!rate) return "?";
+    return `${rate.isRounded ? "about " : ""}${formatPrice(rate.amountMinor)}`;
+  }
+
+  const description = describeComparison();
+  useAnnouncement(comparison && `${rates.map(formatRate).join(" against ")}. ${description}`);
+
+  return (
+    <InverseCard accessible>
+      <VStack gap="md">
+        <AppText variant="label" color="onInverseSecondary">
+          Price per {unitCount === 1 ? unitName : `${unitCount} ${unitName}s`}
+        </AppText>
+        {options.map(({ label }, index) => (
+          <VStack key={label} gap="xs">
+            <HStack wrap gap="xs" justify="space-between" align="baseline">
+              <AppText variant="bodyStrong" color="onInverse">
+                {label}
+              </AppText>
+              <AppText variant="subheadline" color="onInverse">
+                {formatRate(rates.at(index))}
+              </AppText>
+            </HStack>
+            <ResultBar fillRatio={getFillRatio(rates.at(index)?.amountMinor ?? 0, highestMinor)} />
+          </VStack>
+        ))}
+        <AppText variant="caption" color="onInverse">
+          {description}
+        </AppText>
+      </VStack>
+    </InverseCard>
+  );
+}

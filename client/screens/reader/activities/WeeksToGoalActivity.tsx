@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { RowGroup } from "@/components/Card";
+import { useLocale } from "@/context/DeviceSettingsContext";
+import { getWeeksToGoal } from "@/domain/activities";
+import { groupDigits } from "@/domain/moneyFormat";
+
+import type { ActivityProps } from "./activityProps";
+import { CoinRow } from "./CoinRow";
+import { ResultCard } from "./ResultCard";
+import { AmountRow } from "./StepperRow";
+import { useAmountField } from "./useNumberField";
+import { usePriceFormat } from "./usePriceFormat";
+
+export function WeeksToGoalActivity({
+  activity,
+  currency,
+}: ActivityProps<"weeksToGoal">): ReactElement {
+  const { groupSeparator } = useLocale();
+  const { formatPrice } = usePriceFormat(currency);
+  const target = useAmountField(activity.targetHundredths, currency);
+  const weekly = useAmountField(activity.weeklyHundredths, currency);
+  const plan =
+    target.errorMessage || weekly.errorMessage ? null : getWeeksToGoal(target.value, weekly.value);
+  const result = plan && {
+    figure: {
+      prefix: "",
+      whole: groupDigits(String(plan.weekCount), groupSeparator),
+      fraction: "",
+      suffix: plan.weekCount === 1 ? " week" : " weeks",
+    },
+    caption:
+      plan.surplusMinor === 0
+        ? `That lands on exactly ${formatPrice(target.value)}.`
+        : `That covers it, with ${formatPrice(plan.surplusMinor)} to spare.`,
+  };
+
+  return (
+    <>
+      <ResultCard label="It takes" result={result}>
+        <CoinRow count={plan?.weekCount ?? 0} />
+      </ResultCard>
+      <RowGroup>
+        <AmountRow label="What it costs" field={target} currency={currency} />
+        <AmountRow label="Each week" field={weekly} currency={currency} />
+      </RowGroup>
+    </>
+  );
+}
