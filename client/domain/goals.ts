@@ -1,5 +1,19 @@
-import { sumValues } from "./arithmetic";
+import { divideFloor, getFillRatio, sumValues } from "./arithmetic";
+import { DAYS_PER_WEEK, getDayOffset, type IsoDate } from "./dates";
 import type { Goal, GoalContribution } from "./schemas/goal";
+
+export const MILESTONE_PERCENTS = [25, 50, 75] as const;
+export type MilestonePercent = (typeof MILESTONE_PERCENTS)[number];
+
+export interface GoalProgress {
+  status: "active" | "reached" | "overdue";
+  savedMinor: number;
+  /** 0 once the target is reached. */
+  remainingMinor: number;
+  /** Rounded down, so that only a reached goal has 100. */
+  percent: number;
+  fillRatio: number;
+}
 
 export function getSavedAmount(goalId: string, contributions: readonly GoalContribution[]): number {
   return sumValues(
@@ -19,4 +33,36 @@ export function getSavedByCurrency(
     totals.set(currency, (totals.get(currency) ?? 0) + getSavedAmount(id, contributions));
   }
   return totals;
+}
+
+function getGoalStatus(goal: Goal, savedMinor: number, today: IsoDate): GoalProgress["status"] {
+  if (savedMinor >= goal.targetMinor) return "reached";
+  return goal.deadline !== null && goal.deadline < today ? "overdue" : "active";
+}
+
+export function getGoalProgress(goal: Goal, savedMinor: number, today: IsoDate): GoalProgress {
+  return {
+    status: getGoalStatus(goal, savedMinor, today),
+    savedMinor,
+    remainingMinor: Math.max(goal.targetMinor - savedMinor, 0),
+    percent: Math.min(divideFloor(savedMinor * 100, goal.targetMinor), 100),
+    fillRatio: getFillRatio(savedMinor, goal.targetMinor),
+  };
+}
+
+/** Returns the weekly amount that saves `remainingMinor` by `deadline`, rounded up and at most that. */
+export function getWeeklyAmount(remainingMinor: number, deadline: IsoDate, today: IsoDate): number {
+  const dayCount = Math.max(getDayOffset(today, deadline), DAYS_PER_WEEK);
+  return divideFloor(remainingMinor * DAYS_PER_WEEK + dayCount - 1, dayCount);
+}
+
+/** Returns one goal's contributions, newest first. Within a day, the last one stored comes first. */
+export function listGoalContributions(
+  goalId: string,
+  contributions: readonly GoalContribution[],
+): GoalContribution[] {
+  return contributions
+    .filter((contribution) => contribution.goalId === goalId)
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
+    .reverse();
 }

@@ -1,0 +1,131 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { BalanceText } from "@/components/AmountText";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Celebration } from "@/components/Celebration";
+import { Chip, ChipGroup } from "@/components/Chip";
+import { Cover } from "@/components/Cover";
+import { Accent, Headline } from "@/components/Headline";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { SectionLabel } from "@/components/SectionLabel";
+import { HStack, VStack } from "@/components/Stack";
+import { SPACING } from "@/constants/layout";
+import { useToday } from "@/context/TodayContext";
+import type { ContributionType } from "@/domain/contributionDraft";
+import { getGoalProgress } from "@/domain/goals";
+import { getMilestoneLabel } from "@/domain/goalText";
+import type { Goal } from "@/domain/schemas/goal";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+import type { RootStackScreenProps } from "@/navigation/routes";
+
+import { ContributionList } from "./ContributionList";
+import { GoalStatus } from "./GoalStatus";
+import { MilestoneTrack } from "./MilestoneTrack";
+import { MissingGoalScreen } from "./MissingGoalScreen";
+import { useGoal, useGoalContributions, type GoalWithProgress } from "./useGoals";
+
+interface ProgressCardProps extends GoalWithProgress {
+  isJustReached?: boolean;
+  onEdit: () => void;
+}
+
+function ProgressCard({ goal, progress, isJustReached, onEdit }: ProgressCardProps): ReactElement {
+  const { formatAmount } = useMoneyFormat(goal.currency);
+
+  return (
+    <Card isPadded={false}>
+      <Cover source={goal} height={132} shape="banner" />
+      <VStack gap="sm" style={styles.figures}>
+        <VStack accessible>
+          <BalanceText amountMinor={progress.savedMinor} currency={goal.currency} variant="hero" />
+          <AppText color="textSecondary">
+            {progress.percent}% of {formatAmount(goal.targetMinor)}
+          </AppText>
+        </VStack>
+        <MilestoneTrack progress={progress} />
+        <GoalStatus goal={goal} progress={progress} />
+        {progress.status === "overdue" && (
+          <ChipGroup>
+            <Chip icon="calendar" label="Pick a new date" onPress={onEdit} />
+          </ChipGroup>
+        )}
+      </VStack>
+      {isJustReached && progress.status === "reached" && <Celebration />}
+    </Card>
+  );
+}
+
+function GoalDetail({
+  goal,
+  isJustReached,
+}: {
+  goal: Goal;
+  isJustReached?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { contributions, savedMinor } = useGoalContributions(goal.id);
+  const progress = getGoalProgress(goal, savedMinor, useToday());
+  const editGoal = (): void => navigation.navigate("GoalEditor", { goalId: goal.id });
+  const addContribution = (type: ContributionType): void =>
+    navigation.navigate("ContributionEditor", { goalId: goal.id, type });
+
+  return (
+    <Screen
+      title="Goal"
+      isScrollable={false}
+      headerActions={<IconButton icon="edit-2" accessibilityLabel="Edit goal" onPress={editGoal} />}
+      footer={
+        <HStack wrap gap="sm">
+          {savedMinor > 0 && (
+            <Button
+              label="Take out"
+              variant="secondary"
+              fill
+              onPress={() => addContribution("withdrawal")}
+            />
+          )}
+          <Button label="Add money" fill onPress={() => addContribution("deposit")} />
+        </HStack>
+      }
+    >
+      <ContributionList
+        contributions={contributions}
+        currency={goal.currency}
+        header={
+          <VStack gap="lg">
+            <Headline>
+              {goal.name}: <Accent>{getMilestoneLabel(progress)}</Accent>.
+            </Headline>
+            <ProgressCard
+              goal={goal}
+              progress={progress}
+              isJustReached={isJustReached}
+              onEdit={editGoal}
+            />
+            <Notice tone="info" message="Money in a goal never changes your lists." />
+            <SectionLabel>In and out</SectionLabel>
+          </VStack>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function GoalDetailScreen({
+  route: { params },
+}: RootStackScreenProps<"GoalDetail">): ReactElement {
+  const goal = useGoal(params.goalId);
+  return goal ? (
+    <GoalDetail goal={goal} isJustReached={params.isJustReached} />
+  ) : (
+    <MissingGoalScreen />
+  );
+}
+
+const styles = StyleSheet.create({ figures: { padding: SPACING.lg } });

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { BalanceText } from "@/components/AmountText";
+import { AppText } from "@/components/AppText";
+import { HStack, VStack } from "@/components/Stack";
+import { SPACING } from "@/constants/layout";
+import type { JarSummary } from "@/domain/jarSummary";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import { JarFigure } from "./JarFigure";
+
+const COLUMN_COUNT = 3;
+
+export function JarGrid({
+  jars,
+  currency,
+}: {
+  jars: readonly JarSummary[];
+  currency: string;
+}): ReactElement {
+  const { formatBalance } = useMoneyFormat(currency);
+  const figureHeight = jars.length > COLUMN_COUNT ? 84 : 108;
+
+  return (
+    <HStack wrap align="flex-start" justify="center" style={styles.grid}>
+      {jars.map(({ id, name, order, balanceMinor, fillRatio }) => (
+        <VStack
+          key={id}
+          accessible
+          role="img"
+          aria-label={`${name} jar, ${formatBalance(balanceMinor)}`}
+          align="center"
+          gap="xs"
+          style={styles.cell}
+        >
+          <JarFigure order={order} fillRatio={fillRatio} height={figureHeight} />
+          <BalanceText
+            amountMinor={balanceMinor}
+            currency={currency}
+            variant="subheadline"
+            align="center"
+          />
+          <AppText variant="label" color="textSecondary" align="center" numberOfLines={2}>
+            {name}
+          </AppText>
+        </VStack>
+      ))}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: SPACING.md, marginTop: SPACING.sm },
+  cell: { width: "33.33%", paddingHorizontal: SPACING.xs },
+});
