@@ -6,10 +6,16 @@ import { getCover } from "@/illustrations/covers";
 import { Drawing } from "@/illustrations/Drawing";
 
 import { GradientTile } from "./GradientTile";
+import { Photo } from "./Photo";
+
+/** A list or a goal. */
+export interface CoverSource {
+  coverRef: string;
+  coverType?: MoneyList["coverType"];
+}
 
 interface CoverProps {
-  /** A list or a goal. */
-  source: { coverRef: string; coverType?: MoneyList["coverType"] };
+  source: CoverSource;
   height: number;
   /** A banner fills its parent's width and has square corners. */
   shape?: "square" | "banner";
@@ -22,10 +28,11 @@ export const Cover = memo(function Cover({
   height,
   shape = "square",
 }: CoverProps): ReactElement {
-  const { gradientName, draw } = getCover(source.coverRef);
   const frameStyle =
     shape === "square" ? { height, width: height, borderRadius: RADIUS.cover } : { height };
+  if (source.coverType === "photo") return <Photo photoRef={source.coverRef} style={frameStyle} />;
 
+  const { gradientName, draw } = getCover(source.coverRef);
   return (
     <GradientTile gradientName={gradientName} style={frameStyle}>
       <Drawing markup={draw()} size={height * DRAWING_SCALE} />

@@ -6,7 +6,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { COVER_NAMES, getCover } from "@/illustrations/covers";
 
 import { ChipScroller } from "./Chip";
-import { Cover } from "./Cover";
+import { Cover, type CoverSource } from "./Cover";
 import { Touchable } from "./Touchable";
 
 interface CoverPickerProps {
@@ -16,30 +16,53 @@ interface CoverPickerProps {
   leading?: ReactNode;
 }
 
-const COVER_SIZE = 58;
+interface CoverOptionProps {
+  source: CoverSource;
+  accessibilityLabel: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export const COVER_OPTION_SIZE = 58;
 const COVER_SOURCES = COVER_NAMES.map((coverRef) => ({ coverRef }));
+
+export function CoverOption({
+  source,
+  accessibilityLabel,
+  isSelected,
+  onPress,
+}: CoverOptionProps): ReactElement {
+  const theme = useTheme();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.option, isSelected && { borderColor: theme.accent }]}
+    >
+      <Cover source={source} height={COVER_OPTION_SIZE} />
+    </Touchable>
+  );
+}
 
 export const CoverPicker = memo(function CoverPicker({
   value,
   onChange,
   leading,
 }: CoverPickerProps): ReactElement {
-  const theme = useTheme();
-
   return (
     <ChipScroller>
       {leading}
       {COVER_SOURCES.map((source) => (
-        <Touchable
+        <CoverOption
           key={source.coverRef}
-          role="radio"
-          aria-checked={source.coverRef === value}
-          aria-label={`${getCover(source.coverRef).label} cover`}
+          source={source}
+          accessibilityLabel={`${getCover(source.coverRef).label} cover`}
+          isSelected={source.coverRef === value}
           onPress={() => onChange(source.coverRef)}
-          style={[styles.option, source.coverRef === value && { borderColor: theme.accent }]}
-        >
-          <Cover source={source} height={COVER_SIZE} />
-        </Touchable>
+        />
       ))}
     </ChipScroller>
   );

@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/layout";
+import { RADIUS, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { getSignedAmount } from "@/domain/entries";
-import { getEntryTitle } from "@/domain/entryText";
-import type { Locale } from "@/domain/locale";
-import { formatAmount } from "@/domain/moneyFormat";
+import { formatEntryAmount, getEntryTitle } from "@/domain/entryText";
 import { PARTS, type Entry, type Part } from "@/domain/schemas/entry";
+import { formatCount } from "@/domain/text";
 
 import { AppText } from "./AppText";
-import { IconBadge, type IconName } from "./Icon";
+import { Icon, IconBadge, type IconName } from "./Icon";
 import { VStack } from "./Stack";
 import { Touchable } from "./Touchable";
 import { useIsCompact } from "./useIsCompact";
@@ -47,17 +45,13 @@ function getBadge(entry: Entry, theme: Theme): { name: IconName; color: string }
   }
 }
 
-function formatEntryAmount(entry: Entry, currency: string, locale: Locale): string {
-  if (entry.type === "note") return "";
-  if (entry.type === "transfer") return formatAmount(entry.amountMinor, currency, locale);
-  return formatAmount(getSignedAmount(entry), currency, locale, { showPlusSign: true });
-}
-
 export function EntryRow({ entry, currency, details, onPress }: EntryRowProps): ReactElement {
   const theme = useTheme();
   const isCompact = useIsCompact();
   const title = getEntryTitle(entry);
   const amountText = formatEntryAmount(entry, currency, useLocale());
+  const photoCount = entry.photoRefs.length;
+  const photoLabel = photoCount > 0 && formatCount(photoCount, "photo");
   const amount = amountText !== "" && (
     <AppText variant="title" color={entry.type === "topup" ? "success" : "textPrimary"}>
       {amountText}
@@ -66,7 +60,19 @@ export function EntryRow({ entry, currency, details, onPress }: EntryRowProps): 
 
   const content = (
     <>
-      <IconBadge {...getBadge(entry, theme)} />
+      <View>
+        <IconBadge {...getBadge(entry, theme)} />
+        {photoCount > 0 && (
+          <View
+            style={[
+              styles.photoMark,
+              { backgroundColor: theme.accent, borderColor: theme.surface },
+            ]}
+          >
+            <Icon name="camera" size={10} color="onAccent" />
+          </View>
+        )}
+      </View>
       <VStack fill>
         <AppText variant="bodyStrong" numberOfLines={onPress ? 2 : undefined}>
           {title}
@@ -90,7 +96,7 @@ export function EntryRow({ entry, currency, details, onPress }: EntryRowProps): 
     );
   return (
     <Touchable
-      aria-label={[title, details, amountText].filter(Boolean).join(", ")}
+      aria-label={[title, details, amountText, photoLabel].filter(Boolean).join(", ")}
       onPress={onPress}
       style={styles.row}
     >
@@ -106,5 +112,16 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+  },
+  photoMark: {
+    position: "absolute",
+    right: -6,
+    bottom: -SPACING.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    width: 22,
+    height: 22,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
   },
 });

@@ -7,9 +7,11 @@ import { Accent, Headline } from "@/components/Headline";
 import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { SPACING } from "@/constants/layout";
+import { isPurchaseOrTopUp } from "@/domain/entryDraft";
 import type { EntryType } from "@/domain/schemas/entry";
 
 import type { EntryForm } from "./useEntryForm";
+import { AddPhotoButton, EntryThumbnails } from "../photos/EntryPhotos";
 
 const PLACEHOLDERS: Record<EntryType, string> = {
   purchase: "What was it?",
@@ -21,6 +23,9 @@ const PLACEHOLDERS: Record<EntryType, string> = {
 export function NoteField({ form }: { form: EntryForm }): ReactElement {
   const { draft, updateDraft, errors, isSubmitted } = form;
   const isNoteEntry = draft.type === "note";
+  const allowsPhotos = isPurchaseOrTopUp(draft);
+  const hasPhotos = draft.photoRefs.length > 0;
+  const setPhotoRefs = (photoRefs: string[]): void => updateDraft({ photoRefs });
 
   return (
     <>
@@ -40,8 +45,15 @@ export function NoteField({ form }: { form: EntryForm }): ReactElement {
           onChangeText={(note) => updateDraft({ note })}
           style={isNoteEntry && styles.multiline}
         />
+        {allowsPhotos && <AddPhotoButton photoRefs={draft.photoRefs} onChange={setPhotoRefs} />}
       </Card>
       <Notice tone="error" message={isSubmitted || draft.note !== "" ? errors.note : null} />
+      {hasPhotos && allowsPhotos && (
+        <EntryThumbnails photoRefs={draft.photoRefs} onChange={setPhotoRefs} />
+      )}
+      {hasPhotos && !allowsPhotos && (
+        <Notice tone="warning" message={`Saving this as a ${draft.type} removes its photos.`} />
+      )}
     </>
   );
 }

@@ -3,12 +3,12 @@ import { useCallback, type ReactElement } from "react";
 import { AmountInput } from "@/components/AmountInput";
 import { RowGroup } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { CoverPicker } from "@/components/CoverPicker";
 import { CurrencySelect } from "@/components/CurrencySelect";
 import { Field, TextField } from "@/components/Field";
 import { showToast } from "@/components/Toast";
 
 import type { ListForm } from "./useListForm";
+import { ListCoverPicker } from "../photos/ListCoverPicker";
 
 function explainFixedCurrency(): void {
   showToast({
@@ -19,15 +19,15 @@ function explainFixedCurrency(): void {
 
 export function BasicFields({ form }: { form: ListForm }): ReactElement {
   const { draft, updateDraft, errors, isSubmitted, isCurrencyFixed } = form;
-  const setCover = useCallback(
-    (coverRef: string) => updateDraft({ coverType: "illustration", coverRef }),
-    [updateDraft],
-  );
   const setCurrency = useCallback((currency: string) => updateDraft({ currency }), [updateDraft]);
 
   return (
     <>
-      <CoverPicker value={draft.coverRef} onChange={setCover} />
+      <ListCoverPicker
+        coverType={draft.coverType}
+        coverRef={draft.coverRef}
+        onChange={updateDraft}
+      />
       <RowGroup>
         <TextField
           label="Name"

@@ -21,6 +21,7 @@ import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { OnboardingPage } from "./OnboardingPage";
 import { ONBOARDING_PAGES } from "./onboardingPages";
+import { RestoreButton } from "../backup/RestoreButton";
 
 function PageDots({ pageIndex }: { pageIndex: number }): ReactElement {
   const theme = useTheme();
@@ -88,6 +89,7 @@ export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboardin
                 onPress={() => finishOnboarding(["Tabs", "ListEditor"])}
               />
             )}
+            <RestoreButton onRestored={() => navigation.reset({ routes: [{ name: "Tabs" }] })} />
           </>
         }
       >

@@ -1,30 +1,28 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Accent, Headline } from "@/components/Headline";
-import { HeroScreen } from "@/components/HeroScreen";
-import { useAppStore } from "@/hooks/useAppStore";
+import { RecoveryScreen } from "./RecoveryScreen";
+import { useFileMaintenance } from "./useFileMaintenance";
+import { usePendingRecovery } from "./usePendingRecovery";
 
-/** Renders `children` only when the journal is safe to write to. */
+function MaintainedJournal({ children }: PropsWithChildren): ReactNode {
+  useFileMaintenance();
+  return children;
+}
+
+/** Renders `children`, and maintains the app's files, only when the journal is safe to write to. */
 export function RecoveryGate({
   onRetryLoad,
   children,
 }: PropsWithChildren<{ onRetryLoad: () => Promise<void> }>): ReactNode {
-  const loadStatus = useAppStore().getLoadStatus();
+  const { pendingRecovery, checkAgain } = usePendingRecovery();
 
-  if (loadStatus === "loaded" || loadStatus === "empty") return children;
+  if (pendingRecovery === undefined) return null;
+  if (pendingRecovery === null) return <MaintainedJournal>{children}</MaintainedJournal>;
   return (
-    <HeroScreen
-      mascot={{ isAsleep: true }}
-      footer={<Button label="Try again" onPress={onRetryLoad} />}
-    >
-      <Headline align="center">
-        Your journal <Accent>didn’t open</Accent>.
-      </Headline>
-      <AppText color="textSecondary" align="center">
-        Nothing has been changed or erased.
-      </AppText>
-    </HeroScreen>
+    <RecoveryScreen
+      recovery={pendingRecovery}
+      onRetry={() => onRetryLoad().then(checkAgain)}
+      onRecovered={checkAgain}
+    />
   );
 }

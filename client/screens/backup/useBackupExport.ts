@@ -1,0 +1,58 @@
+import { useConfirm } from "@/components/ConfirmDialog";
+import { showToast } from "@/components/Toast";
+import { useToday } from "@/context/TodayContext";
+import { BACKUP_LIMIT_TEXT, BackupError } from "@/domain/backup/backupError";
+import { useExternalActivity } from "@/hooks/useExternalActivity";
+import { useChangeSettings } from "@/hooks/useSettings";
+import type { ExportFile } from "@/services/fileStore";
+import { writeBackupFile } from "@/store/backup/backupExport";
+
+import { useBackupContext } from "./useBackupContext";
+
+/** Returns a function that writes a backup and opens the share sheet. */
+export function useBackupExport(): () => Promise<void> {
+  const context = useBackupContext();
+  const today = useToday();
+  const confirm = useConfirm();
+  const changeSettings = useChangeSettings();
+  const runExternalActivity = useExternalActivity();
+
+  async function explainRefusal(reason: string): Promise<null> {
+    await confirm({
+      title: "The backup wasn’t made.",
+      message: `${reason} You can still export each list as CSV.`,
+      confirmLabel: "OK",
+      cancelLabel: null,
+    });
+    return null;
+  }
+
+  async function writeFileWithinLimit(): Promise<ExportFile | null> {
+    const completeFile = await writeBackupFile(context, { includesPhotos: true });
+    if (completeFile) return completeFile;
+
+    const fileWithoutPhotos = await writeBackupFile(context, { includesPhotos: false });
+    if (!fileWithoutPhotos) return explainRefusal(`Your journal is over ${BACKUP_LIMIT_TEXT}.`);
+    const isConfirmed = await confirm({
+      title: "Leave the photos out?",
+      message: `With photos, this backup would be over ${BACKUP_LIMIT_TEXT}, which is too big to restore. Everything else fits, and your photos stay on this phone.`,
+      confirmLabel: "Back up without photos",
+    });
+    return isConfirmed ? fileWithoutPhotos : null;
+  }
+
+  return async () => {
+    const file = await writeFileWithinLimit().catch((error: unknown) =>
+      error instanceof BackupError ? explainRefusal(error.detail) : Promise.reject(error),
+    );
+    if (!file) return;
+
+    await runExternalActivity(() => file.share());
+    // The share sheet does not report whether the file was saved, so the message does not claim it.
+    showToast({
+      tone: "info",
+      message: "Keep your backup somewhere besides this phone. A new phone needs it.",
+    });
+    await changeSettings({ lastBackupDate: today });
+  };
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { RowGroup } from "@/components/Card";
+import { Accent, Headline } from "@/components/Headline";
+import { HeroScreen } from "@/components/HeroScreen";
+import { useToday } from "@/context/TodayContext";
+import { formatCreationDate } from "@/domain/backup/backupText";
+
+import type { PendingRecovery } from "./usePendingRecovery";
+import { useRecoveryActions } from "./useRecoveryActions";
+import { TaskRow } from "../backup/TaskRow";
+import { useExclusiveTask } from "../backup/useExclusiveTask";
+
+interface RecoveryScreenProps {
+  recovery: PendingRecovery;
+  onRetry: () => Promise<void>;
+  onRecovered: () => void;
+}
+
+const TEXT_BY_LOAD_STATUS = {
+  unreadable: {
+    accent: "didn’t open",
+    message: "Nothing has been changed or erased. Trying again often fixes it.",
+  },
+  newerVersion: {
+    accent: "needs a newer Tuckjar",
+    message: "Nothing has been changed or erased. Update the app and it will open again.",
+  },
+  empty: {
+    accent: "went missing",
+    message: "Phones sometimes lose an app’s storage. It’s nothing you did.",
+  },
+};
+
+export function RecoveryScreen({
+  recovery: { loadStatus, recoveryCopy },
+  onRetry,
+  onRecovered,
+}: RecoveryScreenProps): ReactElement {
+  const today = useToday();
+  const { activeTaskName, runTask } = useExclusiveTask<"retry" | "copy" | "file" | "erase">();
+  const { restoreCopy, restoreFile, confirmErase } = useRecoveryActions(recoveryCopy, onRecovered);
+  const { accent, message } = TEXT_BY_LOAD_STATUS[loadStatus];
+
+  const retryAction = {
+    label: "Try again",
+    isBusy: activeTaskName === "retry",
+    onPress: () => runTask("retry", onRetry),
+  };
+  const copyAction = recoveryCopy && {
+    label: "Use the spare copy",
+    isBusy: activeTaskName === "copy",
+    onPress: () => runTask("copy", () => restoreCopy(recoveryCopy)),
+  };
+  // A journal that failed to load can be newer than the copy, so a retry comes first.
+  const primaryAction = loadStatus === "empty" && copyAction ? copyAction : retryAction;
+
+  return (
+    <HeroScreen
+      mascot={loadStatus === "empty" ? { fillRatio: 0 } : { isAsleep: true }}
+      bannerRatio={0.24}
+      footer={<Button {...primaryAction} />}
+    >
+      <Headline align="center">
+        Your journal <Accent>{accent}</Accent>.
+      </Headline>
+      <AppText color="textSecondary" align="center">
+        {message}
+        {recoveryCopy &&
+          ` Tuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
+      </AppText>
+      <RowGroup>
+        {copyAction && copyAction !== primaryAction && <TaskRow icon="copy" {...copyAction} />}
+        <TaskRow
+          icon="download"
+          label="Restore a backup"
+          isBusy={activeTaskName === "file"}
+          onPress={() => runTask("file", restoreFile)}
+        />
+        <TaskRow
+          icon="trash-2"
+          label="Start again"
+          isDestructive
+          isBusy={activeTaskName === "erase"}
+          onPress={() => runTask("erase", confirmErase)}
+        />
+      </RowGroup>
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { createBackupContext, JPEG_BASE64 } from "@test/backups";
+import { buildList, buildPurchase, LIST_ID } from "@test/builders";
+import { MockStorage } from "@test/MockStorage";
+import { createSeededStorage } from "@test/stores";
+
+import { listDeleted } from "../actions";
+import { commitActions, openJournalStore } from "../journalStore";
+import type { BackupContext } from "./backupContext";
+import { removeUnusedFiles } from "./fileCleanup";
+import {
+  RECOVERY_FILE_NAME,
+  SNAPSHOT_FILE_NAMES,
+  UNDO_FILE_NAME,
+  writeSnapshot,
+} from "./snapshots";
+
+const ALL_REFS = ["cover.jpg", "entry.jpg", "unused.jpg"];
+const USED_REFS = ["cover.jpg", "entry.jpg"];
+
+async function openJournal() {
+  const storage = await createSeededStorage({
+    lists: [buildList({ coverType: "photo", coverRef: "cover.jpg" })],
+    entries: [buildPurchase({ photoRefs: ["entry.jpg"] })],
+  });
+  const context = await createBackupContext(storage);
+  for (const photoRef of ALL_REFS) await context.photoStore.writeBase64(photoRef, JPEG_BASE64);
+  return context;
+}
+
+async function listPhotoRefs({ photoStore }: BackupContext) {
+  return (await photoStore.listPhotos()).map(({ photoRef }) => photoRef);
+}
+
+it("removes only the photos that nothing refers to", async () => {
+  const context = await openJournal();
+
+  await removeUnusedFiles(context);
+
+  expect(await listPhotoRefs(context)).toEqual(USED_REFS);
+});
+
+it.each(SNAPSHOT_FILE_NAMES)("keeps the photos that %s refers to", async (fileName) => {
+  const context = await openJournal();
+  await writeSnapshot(context, fileName);
+  await context.store.dispatch(commitActions([listDeleted(LIST_ID)]));
+
+  await removeUnusedFiles(context);
+
+  expect(await listPhotoRefs(context)).toEqual(USED_REFS);
+});
+
+it.each([
+  [30, USED_REFS],
+  [31, []],
+])("after %i days, leaves these photos of the undo file: %j", async (dayCount, expected) => {
+  const context = await openJournal();
+  await writeSnapshot(context, UNDO_FILE_NAME);
+  await context.store.dispatch(commitActions([listDeleted(LIST_ID)]));
+  context.clock.setNow(new Date(2027, 0, 14 + dayCount, 12));
+
+  await removeUnusedFiles(context);
+
+  expect(await listPhotoRefs(context)).toEqual(expected);
+});
+
+it("removes nothing while a snapshot is unreadable", async () => {
+  const context = await openJournal();
+  await context.fileStore.writeDocument(RECOVERY_FILE_NAME, "{");
+
+  await expect(removeUnusedFiles(context)).rejects.toMatchObject({ code: "truncated" });
+
+  expect(await listPhotoRefs(context)).toEqual(ALL_REFS);
+});
+
+it("removes nothing while storage is empty", async () => {
+  const context = { ...(await openJournal()), store: await openJournalStore(new MockStorage()) };
+
+  await removeUnusedFiles(context);
+
+  expect(await listPhotoRefs(context)).toEqual(ALL_REFS);
+});

@@ -1,0 +1,39 @@
+import { getDayOffset, toIsoDate } from "@/domain/dates";
+import { getPhotoRefs } from "@/domain/photoRefs";
+import type { Journal } from "@/domain/schemas/journal";
+
+import { selectJournal } from "../selectors";
+import type { BackupContext } from "./backupContext";
+import { readSnapshot, SNAPSHOT_FILE_NAMES, UNDO_FILE_NAME } from "./snapshots";
+
+export const UNDO_RETENTION_DAYS = 30;
+
+async function removeExpiredUndoFile({ clock, fileStore }: BackupContext): Promise<void> {
+  const modificationTime = await fileStore.getModificationTime(UNDO_FILE_NAME);
+  if (!modificationTime) return;
+  const ageInDays = getDayOffset(toIsoDate(modificationTime), toIsoDate(clock.getNow()));
+  if (ageInDays > UNDO_RETENTION_DAYS) await fileStore.deleteDocument(UNDO_FILE_NAME);
+}
+
+/**
+ * Removes an expired undo file, and the photos that neither the journal nor a snapshot refers to. If
+ * a snapshot is unreadable, it rejects before removing any photo. Call it only at launch, when no
+ * draft or undoable deletion can refer to a photo.
+ */
+export async function removeUnusedFiles(context: BackupContext): Promise<void> {
+  const { store, photoStore } = context;
+  if (store.getLoadStatus() !== "loaded") return;
+
+  // Listed first, so that a photo that is added while this runs is not a candidate.
+  const unusedRefs = new Set((await photoStore.listPhotos()).map(({ photoRef }) => photoRef));
+  const retainPhotos = (journal: Journal): void =>
+    getPhotoRefs(journal).forEach((photoRef) => unusedRefs.delete(photoRef));
+
+  if (unusedRefs.size > 0) retainPhotos(selectJournal(store.getCommittedState()));
+  await removeExpiredUndoFile(context);
+  for (const fileName of SNAPSHOT_FILE_NAMES) {
+    const snapshot = unusedRefs.size > 0 && (await readSnapshot(context, fileName));
+    if (snapshot) retainPhotos(snapshot.journal);
+  }
+  for (const photoRef of unusedRefs) await photoStore.deletePhoto(photoRef);
+}

@@ -1,0 +1,58 @@
+import { INDEX_KEY, serializeIndex } from "@/store/persistence/rowFormat";
+
+import type { AppDriver } from "../support/AppDriver";
+import { BACKUP_FIXTURE_PATH, chooseFile, clearStorage, writeRecoveryCopy } from "../support/files";
+import { defineScene } from "../support/scenes";
+
+async function pickBackup(app: AppDriver) {
+  await app.navigate("Settings");
+  await chooseFile(app, "Restore a backup", BACKUP_FIXTURE_PATH);
+  await app.expectText("Restore this backup?");
+}
+
+defineScene("restore-confirmation", { sample: "Typical" }, pickBackup);
+defineScene(
+  "restore-done",
+  { sample: "Typical", settings: { lastBackupDate: "2027-01-11" } },
+  async (app) => {
+    await pickBackup(app);
+    await app.press("Restore");
+    await app.expectText("Undo restore");
+  },
+);
+defineScene("restore-undo", { sample: "Typical" }, async (app) => {
+  await pickBackup(app);
+  await app.press("Restore", "Undo restore");
+  await app.getText("Backup restored").waitFor({ state: "hidden" });
+});
+defineScene("restore-refused", {}, async (app) => {
+  await chooseFile(app, "Restore a backup", {
+    name: "list.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from("date,type,amount,part,jar,note"),
+  });
+  await app.expectText("That file won’t work.");
+});
+
+defineScene("recovery-missing", { sample: "Typical" }, async (app) => {
+  await writeRecoveryCopy(app);
+  await clearStorage(app);
+  await app.restart();
+});
+defineScene("recovery-unreadable", { sample: "Typical" }, async (app) => {
+  await writeRecoveryCopy(app);
+  await app.setOption("Storage", "reads fail");
+  await app.restart();
+});
+defineScene("recovery-newer-version", { sample: "Typical" }, async (app) => {
+  await app.page.evaluate(
+    ([key, value]) => window.devController.environment.services.storage.setItem(key, value),
+    [INDEX_KEY, serializeIndex({ version: 99, pages: [] })],
+  );
+  await app.restart();
+});
+defineScene("recovery-start-again", { sample: "Typical" }, async (app) => {
+  await app.setOption("Storage", "reads fail");
+  await app.restart();
+  await app.press("Start again");
+});
