@@ -15,3 +15,17 @@ export function sumSpending(entries: readonly Entry[], range?: DateRange): numbe
   }
   return spentMinor;
 }
+
+/** Returns the spending for each key, such as a date or a part. Keys without spending are absent. */
+export function groupSpending<Key>(
+  entries: readonly Entry[],
+  getKey: (entry: Entry) => Key,
+): Map<Key, number> {
+  const spentMinorByKey = new Map<Key, number>();
+  for (const entry of entries) {
+    if (!isSpending(entry)) continue;
+    const key = getKey(entry);
+    spentMinorByKey.set(key, (spentMinorByKey.get(key) ?? 0) + entry.amountMinor);
+  }
+  return spentMinorByKey;
+}

@@ -97,12 +97,7 @@ export function LineChart({
           {width > 0 && (
             <>
               <ChartPlot geometry={geometry} points={points} referenceLabel={reference?.label} />
-              <ValueBubble
-                label={amountText}
-                center={geometry.coordinates[index]}
-                plot={geometry.plot}
-                marker={marker}
-              />
+              <ValueBubble label={amountText} geometry={geometry} index={index} marker={marker} />
             </>
           )}
         </View>

@@ -3,29 +3,36 @@ import { StyleSheet, View } from "react-native";
 
 import { BORDER_WIDTH, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import { getLabelWidth, type ChartGeometry, type Coordinate } from "@/domain/chartGeometry";
+import { getLabelWidth, type ChartGeometry } from "@/domain/chartGeometry";
 
 import { ChartMarker, type MarkerStyle } from "./ChartMarker";
 import { ChartText, useChartTextMetrics } from "./ChartText";
 
 interface ValueBubbleProps {
   label: string;
-  center: Coordinate;
-  plot: ChartGeometry["plot"];
+  geometry: ChartGeometry;
+  index: number;
   marker?: MarkerStyle;
 }
 
 const SELECTED_MARKER_SIZE = 17;
 
-/** Highlights the point at `center`. The bubble is above it, or below it near the top edge. */
-export function ValueBubble({ label, center, plot, marker }: ValueBubbleProps): ReactElement {
+/** Highlights the point at `index`. Where there is room, the bubble is on the side away from the line. */
+export function ValueBubble({ label, geometry, index, marker }: ValueBubbleProps): ReactElement {
   const theme = useTheme();
   const { fontSize, lineHeight } = useChartTextMetrics();
+  const { plot, coordinates } = geometry;
+  const center = coordinates[index];
   const width = getLabelWidth(label, fontSize) + 2 * SPACING.sm;
-  const topIfAbove = center.y - SPACING.md - lineHeight - 2 * SPACING.xs;
+  const extent = SPACING.md + lineHeight + 2 * SPACING.xs;
+  const isLocalMinimum = coordinates
+    .slice(Math.max(index - 1, 0), index + 2)
+    .every(({ y }) => y <= center.y);
+  const isBelow =
+    center.y - extent < lineHeight || (isLocalMinimum && center.y + extent <= plot.bottom);
   const position = {
     right: Math.max(plot.right - Math.max(center.x + width / 2, plot.left + width), 0),
-    top: topIfAbove >= lineHeight ? topIfAbove : center.y + SPACING.md,
+    top: isBelow ? center.y + SPACING.md : center.y - extent,
   };
   const guideFrame = {
     left: center.x - BORDER_WIDTH / 2,

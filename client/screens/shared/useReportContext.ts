@@ -1,0 +1,15 @@
+import { useMemo } from "react";
+
+import { useLocale } from "@/context/DeviceSettingsContext";
+import { useToday } from "@/context/TodayContext";
+import type { ReportContext } from "@/domain/reportRange";
+import type { MoneyList } from "@/domain/schemas/list";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { selectListEntries } from "@/store/selectors";
+
+export function useReportContext(list: MoneyList): ReportContext {
+  const entries = useFocusedSelector((state) => selectListEntries(state, list.id));
+  const today = useToday();
+  const locale = useLocale();
+  return useMemo(() => ({ list, entries, today, locale }), [list, entries, today, locale]);
+}
