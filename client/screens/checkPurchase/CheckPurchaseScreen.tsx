@@ -15,9 +15,11 @@ import { getNextResetDate, getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListSummary } from "@/hooks/useListSummary";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+import { usePlus } from "@/hooks/usePlus";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { DailyAmountCard } from "./DailyAmountCard";
+import { DueBillsNotice } from "./DueBillsNotice";
 import { ActiveListGate } from "../shared/ActiveListGate";
 
 function ResultHeadline({
@@ -44,6 +46,7 @@ function ResultHeadline({
 function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
   const summary = useListSummary(list);
+  const { isActive: hasPlus } = usePlus();
   const [amountText, setAmountText] = useState("");
   const { amountMinor, errorMessage } = validateAmount(
     amountText || "0",
@@ -91,6 +94,7 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
             message={`That’s more than you have left.${carriesOver ? " The rest would come out of your next allowance." : ""}`}
           />
         )}
+        {hasPlus && <DueBillsNotice summary={{ ...summary, ...result }} currency={list.currency} />}
       </KeypadAmount>
       <DailyAmountCard
         list={list}

@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { RowGroup } from "@/components/Card";
+import { SectionLabel } from "@/components/SectionLabel";
+import { HStack, VStack } from "@/components/Stack";
+import { SPACING } from "@/constants/layout";
+import { useToday } from "@/context/TodayContext";
+import type { BillPlan } from "@/domain/billPlan";
+import type { BillOccurrence } from "@/domain/bills";
+import { formatDueStatus } from "@/domain/billText";
+
+import { BillRow } from "./BillRow";
+import { useBillActions } from "./useBillActions";
+import { useBillMenu } from "./useBillMenu";
+
+function DueBillCard({ occurrence }: { occurrence: BillOccurrence }): ReactElement {
+  const { bill, dueDate } = occurrence;
+  const today = useToday();
+  const actions = useBillActions(occurrence);
+  const openMenu = useBillMenu(occurrence, actions);
+
+  return (
+    <RowGroup>
+      <BillRow bill={bill} dueDate={dueDate} onPress={openMenu} />
+      <HStack wrap gap="sm" justify="space-between" style={styles.paymentRow}>
+        <AppText variant="captionStrong" color={dueDate < today ? "warning" : "accent"}>
+          {formatDueStatus(dueDate, today)}
+        </AppText>
+        <Button
+          label="Record as paid"
+          accessibilityLabel={`Record as paid, ${bill.name}`}
+          icon="check"
+          variant="secondary"
+          size="small"
+          onPress={actions.recordPayment}
+        />
+      </HStack>
+    </RowGroup>
+  );
+}
+
+interface MenuBillRowProps {
+  occurrence: BillOccurrence;
+  isInactive?: boolean;
+}
+
+function MenuBillRow({ occurrence, isInactive }: MenuBillRowProps): ReactElement {
+  const openMenu = useBillMenu(occurrence, useBillActions(occurrence));
+  const { bill, dueDate } = occurrence;
+  return <BillRow bill={bill} dueDate={isInactive ? null : dueDate} onPress={openMenu} />;
+}
+
+export function BillSections({
+  plan: { dueSoon, dueLater, inactive },
+}: {
+  plan: BillPlan;
+}): ReactElement {
+  return (
+    <>
+      {dueSoon.length > 0 && (
+        <VStack gap="sm">
+          <SectionLabel>Due next</SectionLabel>
+          {dueSoon.map((occurrence) => (
+            <DueBillCard key={occurrence.bill.id} occurrence={occurrence} />
+          ))}
+        </VStack>
+      )}
+      {dueLater.length > 0 && (
+        <VStack gap="sm">
+          <SectionLabel>Coming up</SectionLabel>
+          <RowGroup>
+            {dueLater.map((occurrence) => (
+              <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} />
+            ))}
+          </RowGroup>
+        </VStack>
+      )}
+      {inactive.length > 0 && (
+        <VStack gap="sm">
+          <SectionLabel>Paused</SectionLabel>
+          <RowGroup>
+            {inactive.map((occurrence) => (
+              <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} isInactive />
+            ))}
+          </RowGroup>
+        </VStack>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  paymentRow: { paddingVertical: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+
+import { RowGroup } from "@/components/Card";
+import { Notice } from "@/components/Notice";
+import { Row } from "@/components/Row";
+import { SectionLabel } from "@/components/SectionLabel";
+import { VStack } from "@/components/Stack";
+import { useToday } from "@/context/TodayContext";
+import { formatBillNames } from "@/domain/billText";
+import { formatShortDate } from "@/domain/dateFormat";
+import type { IsoDate } from "@/domain/dates";
+import { MIN_SAMPLE_DAY_COUNT } from "@/domain/forecast";
+import { getSettingsRange } from "@/domain/periods";
+import { formatCount } from "@/domain/text";
+import { useMoneyFormat } from "@/hooks/useMoneyFormat";
+
+import type { ForecastProps } from "./ForecastSummary";
+
+function describeAllowances({ forecast, list }: ForecastProps, today: IsoDate): string {
+  const { allowanceCount, endDay } = forecast;
+  const changeDate = getSettingsRange(list, endDay.date).startDate;
+  const sentences = [
+    allowanceCount === 0
+      ? "None arrives in this time."
+      : `${formatCount(allowanceCount, "allowance")}, paid on time.`,
+    changeDate > today &&
+      changeDate > list.startDate &&
+      `Your change from ${formatShortDate(changeDate, today)} is included.`,
+  ];
+  return sentences.filter(Boolean).join(" ");
+}
+
+export function ForecastAssumptions(props: ForecastProps): ReactElement {
+  const { forecast, list } = props;
+  const { spendingSample, includedBills, overdueBills, discardedMinor } = forecast;
+  const today = useToday();
+  const { formatAmount, formatBalance } = useMoneyFormat(list.currency);
+
+  return (
+    <VStack gap="sm">
+      <SectionLabel>What this assumes</SectionLabel>
+      <RowGroup>
+        <Row label="Right now" value={formatBalance(forecast.startingMinor)} />
+        <Row
+          label="Allowances"
+          value={formatAmount(forecast.allowanceTotalMinor, { showPlusSign: true })}
+          description={describeAllowances(props, today)}
+        />
+        <Row
+          label="Bills"
+          value={formatAmount(-forecast.billTotalMinor)}
+          description={
+            includedBills.length === 0
+              ? "None to pay in this time."
+              : `${formatCount(includedBills.length, "payment")}: ${formatBillNames(includedBills)}.`
+          }
+        />
+        <Row
+          label="Everyday spending"
+          value={spendingSample ? formatAmount(-forecast.spendingTotalMinor) : "Not counted"}
+          description={
+            spendingSample
+              ? `About ${formatAmount(spendingSample.dailyAverageMinor)} a day, your average over the last ${spendingSample.dayCount} days, leaving out bills.`
+              : `It takes ${MIN_SAMPLE_DAY_COUNT} days of this list to learn what you usually spend.`
+          }
+        />
+        {discardedMinor !== 0 && (
+          <Row
+            label="Fresh starts"
+            value={formatAmount(-discardedMinor, { showPlusSign: true })}
+            description="Nothing carries over when this list resets."
+          />
+        )}
+      </RowGroup>
+      {overdueBills.length > 0 && (
+        <Notice
+          tone="info"
+          message={`Due before today, so not counted: ${formatBillNames(overdueBills)}.`}
+        />
+      )}
+      <Notice tone="info" message="It’s an estimate. Top-ups and surprises aren’t in it." />
+    </VStack>
+  );
+}

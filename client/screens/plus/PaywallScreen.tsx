@@ -1,0 +1,135 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Accent, Headline } from "@/components/Headline";
+import { HeroScreen } from "@/components/HeroScreen";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { VStack } from "@/components/Stack";
+import { useAnnouncement } from "@/components/useAnnouncement";
+import { useServices } from "@/context/ServicesContext";
+import { usePlus } from "@/hooks/usePlus";
+
+import { FeatureList } from "./FeatureList";
+import { PaywallLinks } from "./PaywallLinks";
+import { formatPlanPrice, PlanPicker } from "./PlanPicker";
+import { useProducts } from "./useProducts";
+import { usePurchaseActions } from "./usePurchaseActions";
+
+interface PaywallLayoutProps {
+  headline: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <HeroScreen
+      mascot={{ hasCoinAbove: true, isBreathing: useIsFocused() }}
+      bannerRatio={0.15}
+      bannerAction={
+        <IconButton
+          icon="x"
+          variant="surface"
+          accessibilityLabel="Close"
+          onPress={() => navigation.goBack()}
+        />
+      }
+      gap="md"
+      footer={footer}
+    >
+      <VStack gap="xs">
+        <AppText variant="label" color="accent" align="center">
+          Tuckjar Plus
+        </AppText>
+        <Headline align="center">{headline}</Headline>
+      </VStack>
+      <FeatureList />
+      {children}
+    </HeroScreen>
+  );
+}
+
+function PlusOffer(): ReactElement {
+  const { storeName } = useServices().billing;
+  const { products, loadNotice, loadProducts } = useProducts();
+  const { activeRequestName, notice, purchaseProduct, restorePurchase } = usePurchaseActions();
+  const [selectedProductId, setSelectedProductId] = useState<string>();
+  const product = products.find(({ id }) => id === selectedProductId) ?? products.at(0);
+  const visibleNotice = notice ?? loadNotice;
+
+  return (
+    <PaywallLayout
+      headline={
+        <>
+          See a little <Accent>further ahead</Accent>.
+        </>
+      }
+      footer={
+        <>
+          {visibleNotice ? (
+            <Notice {...visibleNotice} />
+          ) : (
+            <AppText variant="caption" color="textSecondary" align="center" maxScale={1.4}>
+              Renews until you cancel. Ask whoever pays first.
+            </AppText>
+          )}
+          {product ? (
+            <Button
+              label={`Start Plus for ${formatPlanPrice(product)}`}
+              isBusy={activeRequestName === "purchase"}
+              disabled={activeRequestName === "restore"}
+              onPress={() => purchaseProduct(product.id)}
+            />
+          ) : (
+            <Button
+              label={loadNotice ? "Try again" : "Getting prices"}
+              isBusy={!loadNotice}
+              onPress={loadProducts}
+            />
+          )}
+          <PaywallLinks isRestoring={activeRequestName === "restore"} onRestore={restorePurchase} />
+        </>
+      }
+    >
+      {product && (
+        <PlanPicker
+          products={products}
+          selectedProductId={product.id}
+          onChange={setSelectedProductId}
+        />
+      )}
+      <AppText variant="caption" color="textSecondary" align="center">
+        Lists, lessons and widgets are always free. You can cancel Plus any time in {storeName}.
+      </AppText>
+    </PaywallLayout>
+  );
+}
+
+function PlusConfirmation(): ReactElement {
+  const navigation = useNavigation();
+  useAnnouncement("You have Plus.");
+
+  return (
+    <PaywallLayout
+      headline={
+        <>
+          You have <Accent>Plus</Accent>.
+        </>
+      }
+      footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
+    >
+      <AppText color="textSecondary" align="center">
+        Thank you! All of this is unlocked. To cancel later, open Settings, then Tuckjar Plus.
+      </AppText>
+    </PaywallLayout>
+  );
+}
+
+export function PaywallScreen(): ReactElement {
+  return usePlus().isActive ? <PlusConfirmation /> : <PlusOffer />;
+}

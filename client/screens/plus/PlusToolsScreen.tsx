@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card, RowGroup } from "@/components/Card";
+import { GradientTile } from "@/components/GradientTile";
+import { Accent, Headline } from "@/components/Headline";
+import { Icon } from "@/components/Icon";
+import { Screen } from "@/components/Screen";
+import { HStack, VStack } from "@/components/Stack";
+import { Touchable } from "@/components/Touchable";
+import { useIsCompact } from "@/components/useIsCompact";
+import { SPACING } from "@/constants/layout";
+import { usePlus, type PlusState } from "@/hooks/usePlus";
+import { Drawing } from "@/illustrations/Drawing";
+
+import { PlusRow } from "./PlusRow";
+import { PLUS_FEATURES } from "../shared/plusFeatures";
+
+const TOOLS = [
+  { feature: "bills", routeName: "Bills", name: "Bill Planner", summary: "What’s due, and when" },
+  { feature: "forecast", routeName: "Forecast", name: "Forecast", summary: "Up to 90 days ahead" },
+  {
+    feature: "yearInView",
+    routeName: "YearInView",
+    name: "Year in View",
+    summary: "12 months at a glance",
+  },
+  { feature: "moneyStory", routeName: "MoneyStory", name: "Money Story", summary: "A PDF to keep" },
+] as const;
+
+function ToolCard({ feature, routeName, name, summary }: (typeof TOOLS)[number]): ReactElement {
+  const navigation = useNavigation();
+  const { isActive } = usePlus();
+  const isCompact = useIsCompact();
+  const { gradientName, draw } = PLUS_FEATURES[feature];
+
+  return (
+    <Touchable
+      aria-label={`${name}, ${summary}${isActive ? "" : ", needs Plus"}`}
+      onPress={() => navigation.navigate(routeName)}
+      style={isCompact ? styles.fullWidth : styles.halfWidth}
+    >
+      <Card isPadded={false} style={styles.card}>
+        <GradientTile gradientName={gradientName} style={styles.tile}>
+          <Drawing markup={draw()} size={100} />
+        </GradientTile>
+        <VStack style={styles.text}>
+          <HStack gap="xs">
+            <AppText variant="title" style={styles.name}>
+              {name}
+            </AppText>
+            {!isActive && <Icon name="lock" size={14} color="textSecondary" />}
+          </HStack>
+          <AppText variant="caption" color="textSecondary">
+            {summary}
+          </AppText>
+        </VStack>
+      </Card>
+    </Touchable>
+  );
+}
+
+function getIntroduction({ isActive, hasEnded }: PlusState): string {
+  if (isActive) return "You can also add photos to purchases, top-ups and list covers.";
+  return hasEnded
+    ? "Your Plus has ended, so these are locked. Your bills and photos are still here."
+    : "These come with Plus, along with photos. Lists, lessons and widgets are always free.";
+}
+
+export function PlusToolsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const plus = usePlus();
+
+  return (
+    <Screen
+      title="Plus tools"
+      footer={
+        !plus.isActive && (
+          <Button label="See Plus" icon="star" onPress={() => navigation.navigate("Paywall")} />
+        )
+      }
+    >
+      <VStack gap="sm">
+        <Headline>
+          Plan ahead, <Accent>look back</Accent>.
+        </Headline>
+        <AppText color="textSecondary">{getIntroduction(plus)}</AppText>
+      </VStack>
+      <HStack wrap gap="md" align="stretch">
+        {TOOLS.map((tool) => (
+          <ToolCard key={tool.feature} {...tool} />
+        ))}
+      </HStack>
+      <RowGroup>
+        <PlusRow />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { width: "100%" },
+  halfWidth: { flexGrow: 1, flexBasis: "40%" },
+  card: { flexGrow: 1 },
+  tile: { height: 112 },
+  text: { padding: SPACING.md },
+  name: { flex: 1 },
+});

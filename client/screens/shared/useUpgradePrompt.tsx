@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Sheet } from "@/components/Sheet";
+import { useOverlay } from "@/context/OverlayContext";
+
+import type { PlusFeature } from "./plusFeatures";
+import { UpgradePanel } from "./UpgradePanel";
+
+/** Returns a function that shows the upgrade panel as a sheet. The paywall opens above the current screen. */
+export function useUpgradePrompt(): (feature: PlusFeature) => Promise<void> {
+  const navigation = useNavigation();
+  const { openOverlay } = useOverlay();
+
+  return async (feature) => {
+    const isAccepted = await openOverlay<boolean>((close) => (
+      <Sheet title="Tuckjar Plus" onDismiss={() => close(false)}>
+        <UpgradePanel feature={feature} onOpenPaywall={() => close(true)} />
+      </Sheet>
+    ));
+    if (isAccepted) navigation.navigate("Paywall");
+  };
+}
