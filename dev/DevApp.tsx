@@ -4,8 +4,9 @@ import { Modal, StyleSheet, View, type GestureResponderEvent } from "react-nativ
 import { App } from "@/App";
 import { deviceAppLifecycle } from "@/services/device/appLifecycle";
 
-import { DevController, type DevEnvironment } from "./DevController";
+import { DevController, type AppPresence, type DevEnvironment } from "./DevController";
 import { DevPanel } from "./panel/DevPanel";
+import { Launcher } from "./widgets/Launcher";
 
 interface DevAppProps {
   environment: DevEnvironment;
@@ -27,12 +28,26 @@ function useRemount(): [number, () => Promise<void>] {
 /** The app with its dev services. A three-finger touch opens the dev panel. */
 export function DevApp({ environment, onReady }: DevAppProps): ReactElement {
   const [mountCount, remountApp] = useRemount();
-  const [controller] = useState(() => new DevController(environment, remountApp));
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const [appPresence, setAppPresence] = useState<AppPresence>("foreground");
+  const [controller] = useState(
+    () =>
+      new DevController(environment, {
+        remountApp,
+        setAppPresence(presence) {
+          setAppPresence(presence);
+          setIsPanelOpen(false);
+        },
+      }),
+  );
+  const isLauncherVisible = appPresence !== "foreground";
 
   useEffect(
-    () => deviceAppLifecycle.subscribe(environment.fakes.appLifecycle.setState),
-    [environment],
+    () =>
+      isLauncherVisible
+        ? undefined
+        : deviceAppLifecycle.subscribe(environment.fakes.appLifecycle.setState),
+    [environment, isLauncherVisible],
   );
   useEffect(() => onReady?.(controller), [controller, onReady]);
 
@@ -42,7 +57,10 @@ export function DevApp({ environment, onReady }: DevAppProps): ReactElement {
 
   return (
     <View style={styles.root} onTouchStart={handleTouchStart}>
-      <App key={mountCount} services={environment.services} />
+      <View style={[styles.root, isLauncherVisible && styles.hidden]}>
+        {appPresence !== "terminated" && <App key={mountCount} services={environment.services} />}
+      </View>
+      {isLauncherVisible && <Launcher controller={controller} />}
       <Modal
         visible={isPanelOpen}
         animationType="slide"
@@ -55,4 +73,7 @@ export function DevApp({ environment, onReady }: DevAppProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: "hidden" } });
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: "hidden" },
+  hidden: { display: "none" },
+});

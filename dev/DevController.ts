@@ -9,6 +9,7 @@ import { journalReplaced } from "@/store/actions";
 import { commitActions } from "@/store/journalStore";
 import { settingsChanged } from "@/store/slices/settings";
 import { getJournalStore } from "@/store/storeRegistry";
+import { writeBinding } from "@/widgets/android/widgetStorage";
 
 import type { DevOptions } from "./DevOptions";
 import type { FakeServices } from "./fakes";
@@ -22,13 +23,22 @@ export interface DevEnvironment {
   services: Services;
 }
 
+/** What `DevApp` does for the controller. */
+interface DevHost {
+  remountApp(): Promise<void>;
+  /** The launcher covers the app unless `presence` is "foreground". */
+  setAppPresence(presence: AppPresence): void;
+}
+
+export type AppPresence = "foreground" | "background" | "terminated";
+
 /** The operations of the dev panel. In a browser, end-to-end tests reach them as `window.devController`. */
 export class DevController {
   readonly navigationRef = navigationRef;
 
   constructor(
     readonly environment: DevEnvironment,
-    private readonly remountApp: () => Promise<void>,
+    private readonly host: DevHost,
   ) {}
 
   async loadJournal(journal: Partial<Journal>, settings: Partial<Settings> = {}): Promise<void> {
@@ -38,7 +48,7 @@ export class DevController {
       settingsChanged({ onboardingCompleted: true, ...settings }),
     ];
     await store.dispatch(commitActions(actions, { overwriteUnreadable: true }));
-    await this.remountApp();
+    await this.host.remountApp();
   }
 
   loadSample(name: SampleName, settings?: Partial<Settings>): Promise<void> {
@@ -61,5 +71,27 @@ export class DevController {
   simulateLeaveAndReturn(): void {
     this.environment.fakes.appLifecycle.setState("background");
     setTimeout(() => this.environment.fakes.appLifecycle.setState("active"), 500);
+  }
+
+  showLauncher(): void {
+    this.environment.fakes.appLifecycle.setState("background");
+    this.host.setAppPresence("background");
+  }
+
+  quitApp(): void {
+    this.host.setAppPresence("terminated");
+  }
+
+  /** Starts the app or brings it to the foreground with `url`, as a tap on a widget does. */
+  openUrl(url: string): void {
+    const { appLifecycle, incomingLinks } = this.environment.fakes;
+    incomingLinks.openUrl(url);
+    appLifecycle.setState("active");
+    this.host.setAppPresence("foreground");
+  }
+
+  /** Configures a widget of the launcher without its configuration screen. */
+  bindWidget(widgetId: number, listId: string): Promise<void> {
+    return writeBinding(this.environment.fakes.widgetPublisher.storage, widgetId, listId);
   }
 }

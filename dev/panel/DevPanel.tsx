@@ -1,4 +1,3 @@
-import { useFonts } from "expo-font";
 import { useSyncExternalStore, type PropsWithChildren, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -7,17 +6,13 @@ import { Chip, ChipGroup } from "@/components/Chip";
 import { Headline } from "@/components/Headline";
 import { SectionLabel } from "@/components/SectionLabel";
 import { VStack } from "@/components/Stack";
-import { FONT_ASSETS } from "@/constants/fontAssets";
 import { SPACING } from "@/constants/layout";
 import { THEMES } from "@/constants/theme";
-import { DeviceSettingsProvider } from "@/context/DeviceSettingsContext";
-import { ServicesContext } from "@/context/ServicesContext";
-import { ThemeProvider } from "@/context/ThemeContext";
 
 import type { DevController } from "../DevController";
 import { SAMPLE_NAMES } from "../samples";
+import { DEV_TOOL_THEME, DevToolProviders } from "./DevToolProviders";
 
-const PANEL_THEME = { theme: "midnight", followsSystemTheme: false } as const;
 const CLOCK_STEPS = [-1, 1, 7, 30];
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
@@ -56,6 +51,8 @@ function Controls({ controller }: { controller: DevController }): ReactElement {
       </Section>
       <Section title="App">
         <Chip label="Leave and return" onPress={() => controller.simulateLeaveAndReturn()} />
+        <Chip label="Show the widgets" onPress={() => controller.showLauncher()} />
+        <Chip label="Tap a reminder" onPress={() => fakes.reminderScheduler.simulateTap()} />
       </Section>
       {options.listOptions().map(({ name, choices, value }) => (
         <Section key={name} title={name}>
@@ -80,24 +77,18 @@ export function DevPanel({
   controller: DevController;
   onClose?: () => void;
 }): ReactElement {
-  useFonts(FONT_ASSETS);
-
   return (
-    <ServicesContext value={controller.environment.services}>
-      <DeviceSettingsProvider>
-        <ThemeProvider preferences={PANEL_THEME}>
-          <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-            <Headline>Dev panel</Headline>
-            {onClose && <Button label="Back to the app" onPress={onClose} />}
-            <Controls controller={controller} />
-          </ScrollView>
-        </ThemeProvider>
-      </DeviceSettingsProvider>
-    </ServicesContext>
+    <DevToolProviders services={controller.environment.services}>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        <Headline>Dev panel</Headline>
+        {onClose && <Button label="Back to the app" onPress={onClose} />}
+        <Controls controller={controller} />
+      </ScrollView>
+    </DevToolProviders>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: THEMES[PANEL_THEME.theme].background },
+  panel: { backgroundColor: THEMES[DEV_TOOL_THEME.theme].background },
   content: { gap: SPACING.lg, padding: SPACING.xl, paddingVertical: SPACING.xxl },
 });
