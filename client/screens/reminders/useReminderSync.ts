@@ -20,14 +20,12 @@ export function useReminderSync(): void {
   useEffect(() => {
     if (isLocked) return undefined;
     if (reminderTime === null) {
-      reminderScheduler
-        .cancelAll()
-        .catch(() =>
-          showToast({
-            tone: "error",
-            message: "Your phone couldn’t clear its reminders, so one may still arrive.",
-          }),
-        );
+      reminderScheduler.cancelAll().catch(() =>
+        showToast({
+          tone: "error",
+          message: "Your phone couldn’t clear its reminders, so one may still arrive.",
+        }),
+      );
       return undefined;
     }
 

@@ -1,4 +1,4 @@
-import { buildList } from "@test/builders";
+import { buildList, SECOND_LIST_ID } from "@test/builders";
 import { expectNoText, expectText, getControl, press } from "@test/interactions";
 import { renderApp, type RenderOptions } from "@test/renderApp";
 
@@ -113,7 +113,7 @@ it("offers no choice of first list with only one list", async () => {
 });
 
 it("stores the list that comes first on Home", async () => {
-  const lunchList = buildList({ id: "lunch", name: "Lunch" });
+  const lunchList = buildList({ id: SECOND_LIST_ID, name: "Lunch" });
   const app = await renderSettings({ journal: { lists: [buildList(), lunchList] } });
 
   await press(/^First on Home/, "Lunch");

@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<"Settings">)
 
   return (
     <Screen title="Settings">
-      <VStack gap="sm">
+      <VStack gap="md">
         <Headline>
           Make it <Accent>yours</Accent>.
         </Headline>
