@@ -1,6 +1,8 @@
 import { expect, test } from "./support/fixtures";
 
-test("acceptance 10: a half-finished guide resumes at the saved page after a restart", async ({ app }) => {
+test("acceptance 10: a half-finished guide resumes at the saved page after a restart", async ({
+  app,
+}) => {
   await app.launch({ journal: {} });
   await app.press(/^Saving ideas,/, /^Sleep on it first,/, "Next", "Next", "Close");
   await app.expectText("3 of 6");

@@ -46,7 +46,9 @@ export function searchGuides(
     .map((guide, index) => ({
       guide,
       index,
-      rank: getSearchTexts(guide).findIndex((text) => words.every((word) => text.includes(` ${word}`))),
+      rank: getSearchTexts(guide).findIndex((text) =>
+        words.every((word) => text.includes(` ${word}`)),
+      ),
     }))
     .filter(({ rank }) => rank !== -1)
     .sort((first, second) => first.rank - second.rank || first.index - second.index)

@@ -17,7 +17,9 @@ it("uses the region's separator and symbol position", () => {
 });
 
 it("leaves no token in any guide or lesson", () => {
-  const contents = [...GUIDES, ...LESSONS].map((content) => localizeContent(content, "USD", US_LOCALE));
+  const contents = [...GUIDES, ...LESSONS].map((content) =>
+    localizeContent(content, "USD", US_LOCALE),
+  );
 
   expect(JSON.stringify(contents)).not.toMatch(/\{\d/);
 });

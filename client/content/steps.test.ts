@@ -1,16 +1,28 @@
 import { buildProgress } from "@test/builders";
 
 import { getContent, LESSONS } from "./catalog";
-import { countCorrectAnswers, findNextContent, getReadingStatus, getResumeIndex, getSteps } from "./steps";
+import {
+  countCorrectAnswers,
+  findNextContent,
+  getReadingStatus,
+  getResumeIndex,
+  getSteps,
+} from "./steps";
 
 const guide = getContent("sleep-on-it-first");
 
 function buildCompletedProgress(contentIds: string[]) {
-  return new Map(contentIds.map((contentId) => [contentId, buildProgress({ contentId, completed: true })]));
+  return new Map(
+    contentIds.map((contentId) => [contentId, buildProgress({ contentId, completed: true })]),
+  );
 }
 
 it("orders the pages, the activity, the questions and the finish", () => {
-  expect(getSteps(guide).map((step) => step.type).join(" ")).toBe("page page page activity question question finish");
+  expect(
+    getSteps(guide)
+      .map((step) => step.type)
+      .join(" "),
+  ).toBe("page page page activity question question finish");
 });
 
 it.each([

@@ -1,4 +1,11 @@
-import { compareUnitPrices, getHabitCost, getHourlyPay, getWeeksToGoal, rebalancePercents, validateQuantity } from "./activities";
+import {
+  compareUnitPrices,
+  getHabitCost,
+  getHourlyPay,
+  getWeeksToGoal,
+  rebalancePercents,
+  validateQuantity,
+} from "./activities";
 
 it("totals a habit over 52 weeks", () => {
   expect(getHabitCost(300, 3)).toEqual({ weeklyMinor: 900, yearlyMinor: 46_800 });
@@ -22,31 +29,54 @@ describe("getHourlyPay", () => {
   });
 
   it("reports a loss when the costs exceed the pay", () => {
-    expect(getHourlyPay(1000, 1600, 4)).toEqual({ profitMinor: -600, hourlyRate: { amountMinor: 300, isRounded: false } });
+    expect(getHourlyPay(1000, 1600, 4)).toEqual({
+      profitMinor: -600,
+      hourlyRate: { amountMinor: 300, isRounded: false },
+    });
   });
 });
 
 describe("compareUnitPrices", () => {
   it("finds the cheaper unit in the smaller pack", () => {
-    const comparison = compareUnitPrices({ priceMinor: 300, quantity: 4 }, { priceMinor: 800, quantity: 10 });
+    const comparison = compareUnitPrices(
+      { priceMinor: 300, quantity: 4 },
+      { priceMinor: 800, quantity: 10 },
+    );
 
-    expect(comparison).toMatchObject({ unitCount: 1, cheaperIndex: 0, rates: [{ amountMinor: 75 }, { amountMinor: 80 }] });
+    expect(comparison).toMatchObject({
+      unitCount: 1,
+      cheaperIndex: 0,
+      rates: [{ amountMinor: 75 }, { amountMinor: 80 }],
+    });
   });
 
   it("reports a tie", () => {
-    const comparison = compareUnitPrices({ priceMinor: 150, quantity: 1 }, { priceMinor: 1200, quantity: 8 });
+    const comparison = compareUnitPrices(
+      { priceMinor: 150, quantity: 1 },
+      { priceMinor: 1200, quantity: 8 },
+    );
 
     expect(comparison).toMatchObject({ unitCount: 1, cheaperIndex: null });
   });
 
   it("prices more units when rounding would hide the difference", () => {
-    const comparison = compareUnitPrices({ priceMinor: 499, quantity: 500 }, { priceMinor: 999, quantity: 1200 });
+    const comparison = compareUnitPrices(
+      { priceMinor: 499, quantity: 500 },
+      { priceMinor: 999, quantity: 1200 },
+    );
 
-    expect(comparison).toMatchObject({ unitCount: 10, cheaperIndex: 1, rates: [{ amountMinor: 10 }, { amountMinor: 8 }] });
+    expect(comparison).toMatchObject({
+      unitCount: 10,
+      cheaperIndex: 1,
+      rates: [{ amountMinor: 10 }, { amountMinor: 8 }],
+    });
   });
 
   it("prices one unit when a pack is free", () => {
-    const comparison = compareUnitPrices({ priceMinor: 1300, quantity: 4 }, { priceMinor: 0, quantity: 4 });
+    const comparison = compareUnitPrices(
+      { priceMinor: 1300, quantity: 4 },
+      { priceMinor: 0, quantity: 4 },
+    );
 
     expect(comparison).toMatchObject({ unitCount: 1, cheaperIndex: 1 });
   });

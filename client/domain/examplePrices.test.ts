@@ -14,7 +14,9 @@ it.each([
 });
 
 it("scales one hundredth to whole minor units in every currency", () => {
-  const inexactCodes = CURRENCY_CODES.filter((code) => !Number.isInteger(scaleExamplePrice(1, code)));
+  const inexactCodes = CURRENCY_CODES.filter(
+    (code) => !Number.isInteger(scaleExamplePrice(1, code)),
+  );
 
   expect(inexactCodes).toEqual([]);
 });

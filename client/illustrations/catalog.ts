@@ -6,6 +6,7 @@ import * as jars from "./drawings/jars";
 import * as leisureCovers from "./drawings/leisureCovers";
 import { drawMascot } from "./drawings/mascot";
 import * as money from "./drawings/money";
+import * as novelties from "./drawings/novelties";
 import * as people from "./drawings/people";
 import * as places from "./drawings/places";
 import * as planning from "./drawings/planning";
@@ -65,7 +66,10 @@ const ILLUSTRATIONS = {
   emptyWallet: money.drawEmptyWallet,
   bankCard: money.drawBankCard,
   giftCard: money.drawGiftCard,
+  mushroomLamp: novelties.drawMushroomLamp,
+  goldenLlama: novelties.drawGoldenLlama,
   person: people.drawPerson,
+  classmate: people.drawClassmate,
   friends: people.drawFriends,
   handshake: people.drawHandshake,
   marketStall: places.drawMarketStall,

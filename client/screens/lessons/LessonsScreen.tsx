@@ -21,7 +21,10 @@ const COUNT_WORDS = ["One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eig
 function getHeadlineParts(completedCount: number): [string, string] {
   if (completedCount === 0) return ["Get good with money,", "a few minutes at a time"];
   if (completedCount === LESSONS.length) return ["Every lesson,", "tucked away"];
-  return [`${COUNT_WORDS[completedCount - 1]} down,`, `${COUNT_WORDS[LESSONS.length - completedCount - 1].toLowerCase()} to go`];
+  return [
+    `${COUNT_WORDS[completedCount - 1]} down,`,
+    `${COUNT_WORDS[LESSONS.length - completedCount - 1].toLowerCase()} to go`,
+  ];
 }
 
 export function LessonsScreen({ navigation }: TabScreenProps<"Lessons">): ReactElement {

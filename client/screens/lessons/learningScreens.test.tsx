@@ -1,16 +1,29 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { buildProgress } from "@test/builders";
-import { expectNoText, expectText, fillField, getControl, press } from "@test/interactions";
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  flushUpdates,
+  getControl,
+  press,
+} from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+async function pressByRole(role: string, name: string) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
 
 describe("Saving ideas", () => {
   it("filters the grid by topic", async () => {
     await renderApp({ journal: {}, route: ["SavingIdeas"] });
 
-    await press("Food");
+    await pressByRole("checkbox", "Food");
 
     expectText("Track your pizza");
     expectNoText("Sleep on it first");
@@ -28,18 +41,26 @@ describe("Saving ideas", () => {
 
 describe("Lessons", () => {
   const journal = {
-    progress: [buildProgress({ contentId: "surprises-and-scams", kind: "lesson", pagesSeen: 11, completed: true })],
+    progress: [
+      buildProgress({
+        contentId: "surprises-and-scams",
+        kind: "lesson",
+        pagesSeen: 11,
+        completed: true,
+      }),
+    ],
   };
   const sourceUrl = "https://www.consumerfinance.gov/consumer-tools/fraud/";
 
-  function pressSourceLink() {
-    return press("Lessons", /^Surprises and scams,/, "Fraud and scams");
+  async function pressSourceLink() {
+    await pressByRole("tab", "Lessons");
+    await press(/^Surprises and scams,/, "Fraud and scams");
   }
 
   it("marks and counts the completed lessons", async () => {
     await renderApp({ journal });
 
-    await press("Lessons");
+    await pressByRole("tab", "Lessons");
 
     expectText("One down, five to go.");
     expect(getControl("Surprises and scams, lesson 6, Done")).toBeOnTheScreen();
@@ -65,7 +86,9 @@ describe("Lessons", () => {
 
   it("reports a browser that fails to open", async () => {
     const app = await renderApp({ journal });
-    jest.spyOn(app.services.linkOpener, "openInAppBrowser").mockRejectedValue(new Error("No browser"));
+    jest
+      .spyOn(app.services.linkOpener, "openInAppBrowser")
+      .mockRejectedValue(new Error("No browser"));
 
     await pressSourceLink();
 
@@ -80,7 +103,9 @@ describe("Quotes", () => {
     await press("Copy today’s quote");
 
     expect(setStringAsync).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^“Seek not proud riches.*”\nFrancis Bacon, Essays, “Of Riches” \(1625\)$/),
+      expect.stringMatching(
+        /^“Seek not proud riches.*”\nFrancis Bacon, Essays, “Of Riches” \(1625\)$/,
+      ),
     );
   });
 

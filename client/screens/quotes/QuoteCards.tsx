@@ -48,7 +48,8 @@ export function DailyQuoteCard({ quote }: { quote: Quote }): ReactElement {
             onPress={() => copyQuote(quote)}
           />
           <Button
-            label="See the book"
+            label="Source"
+            accessibilityLabel="Source of today’s quote"
             icon="external-link"
             size="small"
             variant="onInverse"
@@ -77,7 +78,7 @@ export function ArchivedQuoteCard({ quote }: { quote: Quote }): ReactElement {
         />
         <IconButton
           icon="external-link"
-          accessibilityLabel={`See the book by ${quote.author}`}
+          accessibilityLabel={`Source of this quote by ${quote.author}`}
           onPress={() => openSourceLink(quote.sourceUrl)}
         />
       </HStack>

@@ -37,10 +37,12 @@ export function FinishStep({ reader }: { reader: Reader }): ReactElement {
 
   return (
     <>
-      <GradientTile gradientName={content.cover.gradient} style={styles.banner}>
-        <Mascot size={132} fillRatio={1} hasCoinAbove />
+      <VStack style={styles.celebration}>
+        <GradientTile gradientName={content.cover.gradient} style={styles.banner}>
+          <Mascot size={132} fillRatio={1} hasCoinAbove />
+        </GradientTile>
         {reader.isCelebrating && <Celebration />}
-      </GradientTile>
+      </VStack>
       <VStack gap="xs">
         <Headline>
           That one’s <Accent>tucked away</Accent>.
@@ -84,6 +86,7 @@ export function FinishStep({ reader }: { reader: Reader }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  celebration: { zIndex: 1 },
   banner: { padding: SPACING.lg, borderRadius: RADIUS.card },
   thumbnail: { padding: SPACING.xs, borderRadius: RADIUS.cover },
 });

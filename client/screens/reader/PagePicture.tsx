@@ -44,7 +44,10 @@ export function PagePicture({ picture, gradientName }: PagePictureProps): ReactE
   const surfaceStyle = { backgroundColor: useTheme().surface };
   const { width: windowWidth } = useWindowDimensions();
   const columnWidth = (windowWidth - 2 * (SCREEN_MARGIN + SPACING.xs)) / items.length;
-  const drawingSize = Math.min(columnWidth - (layout === "row" ? SPACING.md : SPACING.xl), MAX_DRAWING_SIZE);
+  const drawingSize = Math.min(
+    columnWidth - (layout === "row" ? SPACING.md : SPACING.xl),
+    MAX_DRAWING_SIZE,
+  );
 
   return (
     <View accessible role="img" aria-label={description}>

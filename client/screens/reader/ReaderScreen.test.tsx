@@ -31,7 +31,11 @@ describe("reading", () => {
   });
 
   it("shows prices in the region's currency without a list", async () => {
-    await renderApp({ journal: {}, options: { Region: "UK" }, route: ["Reader", { contentId: "sleep-on-it-first" }] });
+    await renderApp({
+      journal: {},
+      options: { Region: "UK" },
+      route: ["Reader", { contentId: "sleep-on-it-first" }],
+    });
 
     expectText(/^It costs £18\./);
   });
@@ -86,7 +90,11 @@ describe("reading", () => {
     await press("Go ahead and buy it", "Finish", "Start again");
 
     const [{ pagesSeen, answers, completed }] = (await app.readJournal()).progress;
-    expect({ pagesSeen, answers, completed }).toEqual({ pagesSeen: 1, answers: {}, completed: true });
+    expect({ pagesSeen, answers, completed }).toEqual({
+      pagesSeen: 1,
+      answers: {},
+      completed: true,
+    });
   });
 
   it("starts again midway after a confirmation", async () => {
@@ -189,7 +197,9 @@ describe("Try it", () => {
     matchWallet: { name: "MatchWallet", params: { listId } },
     createGoal: { name: "GoalEditor" },
   };
-  const contentByAction = new Map([...GUIDES, ...LESSONS].map((content) => [content.tryIt.action, content]));
+  const contentByAction = new Map(
+    [...GUIDES, ...LESSONS].map((content) => [content.tryIt.action, content]),
+  );
 
   it.each([...contentByAction])("opens the screen for %s", async (action, content) => {
     await openFinishStep(content.id);
@@ -208,15 +218,18 @@ describe("Try it", () => {
   });
 
   it("asks which of several lists to use", async () => {
-    await openFinishStep("the-missing-money", [list, buildList({ id: buildId(900), name: "Lunch" })]);
+    await openFinishStep("the-missing-money", [
+      list,
+      buildList({ id: buildId(900), name: "Lunch" }),
+    ]);
 
     await press("Match my wallet", "Lunch");
 
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ listId: buildId(900) });
   });
 
-  it("offers a new list when none is active, and returns afterward", async () => {
-    const app = await openFinishStep("the-missing-money", [buildList({ archived: true })]);
+  it("offers a new list when there is none, and returns afterward", async () => {
+    const app = await openFinishStep("the-missing-money", []);
 
     await press("Match my wallet", "Create a list");
     await fillField("Allowance", "20");

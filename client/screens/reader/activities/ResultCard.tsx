@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AmountPartsText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
@@ -21,6 +21,9 @@ interface ResultCardProps {
   children: ReactNode;
 }
 
+/** In a shorter window, the full-size figure pushes every field out of view. */
+const MIN_FULL_SIZE_HEIGHT = 640;
+
 export const MISSING_INPUT_MESSAGE = "Waiting for your numbers below.";
 
 const EMPTY_RESULT: ActivityResult = {
@@ -30,6 +33,7 @@ const EMPTY_RESULT: ActivityResult = {
 
 /** Sits above an activity's fields, where the keyboard does not cover it. */
 export function ResultCard({ label, result, children }: ResultCardProps): ReactElement {
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const { figure, caption } = result ?? EMPTY_RESULT;
   useAnnouncement(result && `${label}: ${joinAmountParts(figure)}`);
 
@@ -38,7 +42,7 @@ export function ResultCard({ label, result, children }: ResultCardProps): ReactE
       <AppText variant="label" color="onInverseSecondary">
         {label}
       </AppText>
-      <AmountPartsText parts={figure} isOnInverse />
+      <AmountPartsText parts={figure} variant={isWindowShort ? "hero" : "display"} isOnInverse />
       <VStack gap="md">
         <VStack justify="center" style={styles.picture}>
           {result && children}

@@ -11,40 +11,52 @@ import { SPACING } from "@/constants/layout";
 import { Stepper, type StepperRange } from "./Stepper";
 import type { NumberField } from "./useNumberField";
 
-interface StepperRowProps {
+interface LabelProps {
   label: string;
+  /** Spoken before `label`, to distinguish rows that share it. */
+  groupName?: string;
+}
+
+interface ValueRowProps extends LabelProps {
   range: StepperRange;
-  errorMessage?: string | null;
   children: ReactNode;
 }
 
-interface FieldRowProps {
-  label: string;
+interface FieldRowProps extends LabelProps {
   field: NumberField;
 }
 
-function StepperRow({ label, range, errorMessage, children }: StepperRowProps): ReactElement {
+function getSpokenLabel({ label, groupName }: LabelProps): string {
+  return groupName ? `${groupName}: ${label}` : label;
+}
+
+function StepperRow({
+  range,
+  errorMessage,
+  children,
+  ...labelProps
+}: ValueRowProps & { errorMessage?: string | null }): ReactElement {
   return (
     <HStack style={styles.row}>
       <VStack fill>
-        <Field label={label} errorMessage={errorMessage}>
+        <Field label={labelProps.label} errorMessage={errorMessage}>
           {children}
         </Field>
       </VStack>
-      <Stepper label={label} range={range} />
+      <Stepper label={getSpokenLabel(labelProps)} range={range} />
     </HStack>
   );
 }
 
 export function AmountRow({
-  label,
   field,
   currency,
+  ...labelProps
 }: FieldRowProps & { currency: string }): ReactElement {
   return (
-    <StepperRow label={label} range={field} errorMessage={field.errorMessage}>
+    <StepperRow {...labelProps} range={field} errorMessage={field.errorMessage}>
       <AmountInput
-        aria-label={label}
+        aria-label={getSpokenLabel(labelProps)}
         variant="title"
         currency={currency}
         value={field.text}
@@ -54,11 +66,11 @@ export function AmountRow({
   );
 }
 
-export function QuantityRow({ label, field }: FieldRowProps): ReactElement {
+export function QuantityRow({ field, ...labelProps }: FieldRowProps): ReactElement {
   return (
-    <StepperRow label={label} range={field} errorMessage={field.errorMessage}>
+    <StepperRow {...labelProps} range={field} errorMessage={field.errorMessage}>
       <AppTextInput
-        aria-label={label}
+        aria-label={getSpokenLabel(labelProps)}
         variant="title"
         inputMode="numeric"
         selectTextOnFocus
@@ -70,13 +82,9 @@ export function QuantityRow({ label, field }: FieldRowProps): ReactElement {
 }
 
 /** A value that changes only through its stepper. */
-export function ValueRow({
-  label,
-  range,
-  children,
-}: Omit<StepperRowProps, "errorMessage">): ReactElement {
+export function ValueRow({ children, ...props }: ValueRowProps): ReactElement {
   return (
-    <StepperRow label={label} range={range}>
+    <StepperRow {...props}>
       <AppText variant="title" style={styles.value}>
         {children}
       </AppText>

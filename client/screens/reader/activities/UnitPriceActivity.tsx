@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
+import { Row } from "@/components/Row";
 import { compareUnitPrices, type Pack } from "@/domain/activities";
+import { formatCount } from "@/domain/text";
 
 import type { ActivityProps } from "./activityProps";
 import { AmountRow, QuantityRow } from "./StepperRow";
 import { UnitPriceResult } from "./UnitPriceResult";
 import { useAmountField, useQuantityField, type NumberField } from "./useNumberField";
+import { usePriceFormat } from "./usePriceFormat";
 
 type PackOption = ActivityProps<"unitPrice">["activity"]["options"][number];
 
@@ -30,17 +33,27 @@ export function UnitPriceActivity({
   activity,
   currency,
 }: ActivityProps<"unitPrice">): ReactElement {
+  const { formatRate } = usePriceFormat(currency);
   const first = usePackFields(activity.options[0], currency);
   const second = usePackFields(activity.options[1], currency);
   const comparison = first.pack && second.pack && compareUnitPrices(first.pack, second.pack);
+  const unitCount = comparison?.unitCount ?? 1;
+  const unitText = unitCount === 1 ? activity.unitName : formatCount(unitCount, activity.unitName);
 
   return (
     <>
-      <UnitPriceResult activity={activity} currency={currency} comparison={comparison} />
-      {[first, second].map(({ label, price, quantity }) => (
+      <UnitPriceResult
+        activity={activity}
+        currency={currency}
+        comparison={comparison}
+        unitText={unitText}
+      />
+      {[first, second].map(({ label, price, quantity }, index) => (
         <RowGroup key={label}>
-          <AmountRow label={`${label}: price`} field={price} currency={currency} />
-          <QuantityRow label={`${label}: ${activity.unitName}s`} field={quantity} />
+          {/* Repeats the rate, because an open keyboard scrolls the result out of view. */}
+          <Row label={label} value={`${formatRate(comparison?.rates[index])} per ${unitText}`} />
+          <AmountRow groupName={label} label="price" field={price} currency={currency} />
+          <QuantityRow groupName={label} label={`${activity.unitName}s`} field={quantity} />
         </RowGroup>
       ))}
     </>

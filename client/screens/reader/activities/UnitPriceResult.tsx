@@ -4,7 +4,7 @@ import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
-import type { Rate, UnitPriceComparison } from "@/domain/activities";
+import type { UnitPriceComparison } from "@/domain/activities";
 import { getFillRatio } from "@/domain/arithmetic";
 
 import type { ActivityProps } from "./activityProps";
@@ -15,27 +15,25 @@ import { usePriceFormat } from "./usePriceFormat";
 interface UnitPriceResultProps extends ActivityProps<"unitPrice"> {
   /** Null while a field is invalid. */
   comparison: UnitPriceComparison | null;
+  /** "gem" or "10 gems". */
+  unitText: string;
 }
 
 export function UnitPriceResult({
   activity,
   currency,
   comparison,
+  unitText,
 }: UnitPriceResultProps): ReactElement {
-  const { formatPrice } = usePriceFormat(currency);
+  const { formatRate } = usePriceFormat(currency);
   const { options, unitName } = activity;
-  const { unitCount = 1, rates = [] } = comparison ?? {};
+  const rates = comparison?.rates ?? [];
   const highestMinor = Math.max(...rates.map((rate) => rate.amountMinor));
 
   function describeComparison(): string {
     if (!comparison) return MISSING_INPUT_MESSAGE;
     if (comparison.cheaperIndex === null) return `It’s a tie: the same price per ${unitName}.`;
     return `“${options[comparison.cheaperIndex].label}” costs less per ${unitName}.`;
-  }
-
-  function formatRate(rate: Rate | undefined): string {
-    if (!rate) return "?";
-    return `${rate.isRounded ? "about " : ""}${formatPrice(rate.amountMinor)}`;
   }
 
   const description = describeComparison();
@@ -45,7 +43,7 @@ export function UnitPriceResult({
     <InverseCard accessible>
       <VStack gap="md">
         <AppText variant="label" color="onInverseSecondary">
-          Price per {unitCount === 1 ? unitName : `${unitCount} ${unitName}s`}
+          Price per {unitText}
         </AppText>
         {options.map(({ label }, index) => (
           <VStack key={label} gap="xs">

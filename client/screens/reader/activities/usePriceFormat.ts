@@ -1,9 +1,12 @@
 import { useLocale } from "@/context/DeviceSettingsContext";
+import type { Rate } from "@/domain/activities";
 import { getAmountParts, joinAmountParts, type AmountParts } from "@/domain/moneyFormat";
 
 interface PriceFormat {
   getPriceParts: (amountMinor: number) => AmountParts;
   formatPrice: (amountMinor: number) => string;
+  /** Returns "?" without a rate. */
+  formatRate: (rate: Rate | undefined) => string;
 }
 
 /** Formats amounts as the guides' text does: "$3" and "$2.50". */
@@ -12,8 +15,12 @@ export function usePriceFormat(currency: string): PriceFormat {
   const getPriceParts = (amountMinor: number): AmountParts =>
     getAmountParts(amountMinor, currency, locale, { trimZeroFraction: true });
 
-  return {
-    getPriceParts,
-    formatPrice: (amountMinor) => joinAmountParts(getPriceParts(amountMinor)),
-  };
+  const formatPrice = (amountMinor: number): string => joinAmountParts(getPriceParts(amountMinor));
+
+  function formatRate(rate: Rate | undefined): string {
+    if (!rate) return "?";
+    return `${rate.isRounded ? "about " : ""}${formatPrice(rate.amountMinor)}`;
+  }
+
+  return { getPriceParts, formatPrice, formatRate };
 }
