@@ -10,7 +10,7 @@ export interface GoalProgress {
   savedMinor: number;
   /** 0 once the target is reached. */
   remainingMinor: number;
-  /** Rounded down, so that only a reached goal has 100. */
+  /** Rounded down, so that only a reached goal has 100 or more. */
   percent: number;
   fillRatio: number;
 }
@@ -45,7 +45,7 @@ export function getGoalProgress(goal: Goal, savedMinor: number, today: IsoDate):
     status: getGoalStatus(goal, savedMinor, today),
     savedMinor,
     remainingMinor: Math.max(goal.targetMinor - savedMinor, 0),
-    percent: Math.min(divideFloor(savedMinor * 100, goal.targetMinor), 100),
+    percent: divideFloor(savedMinor * 100, goal.targetMinor),
     fillRatio: getFillRatio(savedMinor, goal.targetMinor),
   };
 }

@@ -59,10 +59,7 @@ export function GoalsScreen({ navigation }: TabScreenProps<"Goals">): ReactEleme
             <GoalCard key={goal.id} goal={goal} progress={progress} />
           ))}
           <AddTile label="Add a goal" onPress={addGoal} />
-          <Notice
-            tone="info"
-            message="Goals are counted on their own. They never change your lists."
-          />
+          <Notice tone="info" message="Money in a goal never changes your lists." />
         </>
       )}
     </Screen>

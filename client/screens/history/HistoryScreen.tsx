@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
-import { Chip, ChipGroup } from "@/components/Chip";
+import { ChipGroup } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { EntryList } from "@/components/EntryList";
 import { Accent } from "@/components/Headline";
@@ -44,7 +44,6 @@ function FilterChips({ search }: { search: HistorySearch }): ReactElement {
         value={filters.part}
         onChange={(part) => updateFilters({ part })}
       />
-      {search.hasFilters && <Chip label="Clear all" icon="x" onPress={search.resetSearch} />}
     </ChipGroup>
   );
 }
@@ -94,7 +93,15 @@ function History({ list }: { list: MoneyList }): ReactElement {
   const isEmpty = search.entries.length === 0;
 
   return (
-    <Screen title={`History · ${list.name}`} isScrollable={isEmpty}>
+    <Screen
+      title={`History · ${list.name}`}
+      isScrollable={isEmpty}
+      headerActions={
+        search.hasFilters && (
+          <Button label="Clear all" variant="text" size="small" onPress={search.resetSearch} />
+        )
+      }
+    >
       {isEmpty ? (
         <NoEntriesState list={list} />
       ) : (

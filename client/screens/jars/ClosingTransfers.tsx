@@ -1,42 +1,66 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
+import { Card, RowGroup } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
-import { HStack } from "@/components/Stack";
+import { Row } from "@/components/Row";
+import { SectionLabel } from "@/components/SectionLabel";
 import { formatTransferRoute } from "@/domain/entryText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { JarPlanForm } from "./useJarPlanForm";
 
-/** Asks which jar takes over the balances of the jars that leave the plan. */
-export function ClosingTransfers({ form }: { form: JarPlanForm }): ReactElement | null {
+/** Asks which jar settles the balances of the jars that leave the plan. */
+export function SettlementJarPicker({ form }: { form: JarPlanForm }): ReactElement | null {
   const { list, draft, updateDraft, names, preview } = form;
-  const { formatAmount } = useMoneyFormat(list.currency);
+  const removesJars = list.jarPlan === "five" && draft.plan === "three";
 
-  if (!preview || preview.transfers.length === 0) return null;
+  // Transfers also arise when a five-jar plan was turned off earlier in the same period.
+  if (!removesJars && !preview?.transfers.length) return null;
   return (
     <Card isTinted>
-      <AppText variant="title" role="heading">
-        Two jars are closing. Which one takes over?
+      <AppText variant="bodyStrong">
+        Two jars are closing. Which jar takes over their money?
       </AppText>
       <ChipGroup>
         {names.map((name, jarIndex) => (
-          <Chip
-            key={jarIndex}
-            label={name}
-            accessibilityLabel={`${name} takes over`}
-            isSelected={jarIndex === draft.settlementJarIndex}
-            onPress={() => updateDraft({ settlementJarIndex: jarIndex })}
-          />
+          <View key={jarIndex} style={styles.option}>
+            <Chip
+              label={name}
+              accessibilityLabel={`${name} takes over`}
+              isSelected={jarIndex === draft.settlementJarIndex}
+              onPress={() => updateDraft({ settlementJarIndex: jarIndex })}
+            />
+          </View>
         ))}
       </ChipGroup>
-      {preview.transfers.map((transfer) => (
-        <HStack key={transfer.id} accessible wrap gap="sm" justify="space-between">
-          <AppText>{formatTransferRoute(transfer, preview.jars)}</AppText>
-          <AppText variant="bodyStrong">{formatAmount(transfer.amountMinor)}</AppText>
-        </HStack>
-      ))}
     </Card>
   );
 }
+
+export function ClosingTransfers({
+  form: { list, preview },
+}: {
+  form: JarPlanForm;
+}): ReactElement | null {
+  const { formatAmount } = useMoneyFormat(list.currency);
+
+  if (!preview?.transfers.length) return null;
+  return (
+    <>
+      <SectionLabel>Moved when you save</SectionLabel>
+      <RowGroup>
+        {preview.transfers.map((transfer) => (
+          <Row
+            key={transfer.id}
+            label={formatTransferRoute(transfer, preview.jars)}
+            value={formatAmount(transfer.amountMinor)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ option: { maxWidth: "100%" } });

@@ -29,7 +29,7 @@ export function JarFields({
   const inputStyle = [styles.input, { backgroundColor: theme.background }];
 
   function describeBalance(): string {
-    if (!preview) return "Waiting for 100%";
+    if (!preview) return "Will have …";
     const balanceMinor = preview.balances[preview.jars[jarIndex].id];
     return balanceMinor < 0
       ? `Will be ${formatBalance(balanceMinor)}`

@@ -35,12 +35,14 @@ export function JarGrid({
           style={styles.cell}
         >
           <JarFigure order={order} fillRatio={fillRatio} height={figureHeight} />
-          <BalanceText
-            amountMinor={balanceMinor}
-            currency={currency}
-            variant="subheadline"
-            align="center"
-          />
+          <VStack justify="center" style={styles.amount}>
+            <BalanceText
+              amountMinor={balanceMinor}
+              currency={currency}
+              variant="subheadline"
+              align="center"
+            />
+          </VStack>
           <AppText variant="label" color="textSecondary" align="center" numberOfLines={2}>
             {name}
           </AppText>
@@ -53,4 +55,6 @@ export function JarGrid({
 const styles = StyleSheet.create({
   grid: { rowGap: SPACING.md, marginTop: SPACING.sm },
   cell: { width: "33.33%", paddingHorizontal: SPACING.xs },
+  // Keeps the names aligned when one amount shrinks to fit.
+  amount: { alignSelf: "stretch", minHeight: SPACING.xxl },
 });

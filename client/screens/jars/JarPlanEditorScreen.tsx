@@ -12,7 +12,7 @@ import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
-import { ClosingTransfers } from "./ClosingTransfers";
+import { ClosingTransfers, SettlementJarPicker } from "./ClosingTransfers";
 import { JarFields } from "./JarFields";
 import { PlanControl } from "./PlanControl";
 import { useJarPlanForm, type JarPlanForm } from "./useJarPlanForm";
@@ -72,6 +72,7 @@ function JarPlanEditor({ list, plan }: { list: MoneyList; plan: ActiveJarPlan })
       </Headline>
       <PlanControl value={form.draft.plan} onChange={form.selectPlan} />
       {(!list.carryOver || form.draft.enablesCarryOver) && <CarryOverOffer form={form} />}
+      <SettlementJarPicker form={form} />
       <RowGroup>
         {form.names.map((_, jarIndex) => (
           <JarFields key={jarIndex} form={form} jarIndex={jarIndex} />

@@ -19,7 +19,7 @@ const PLAN_CARDS = [
     plan: "three",
     title: "Three jars",
     description: "Spend, Save and Give. An easy place to start.",
-    gradientName: "purple",
+    gradientName: "pink",
     figureHeight: 88,
   },
   {
@@ -27,7 +27,7 @@ const PLAN_CARDS = [
     title: "Five jars",
     description: "Adds one for learning and one for a rainy day.",
     gradientName: "yellow",
-    figureHeight: 58,
+    figureHeight: 54,
   },
 ] as const;
 

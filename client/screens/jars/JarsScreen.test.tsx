@@ -29,7 +29,7 @@ it("starts a five-jar plan from the first state", async () => {
 
   await press(/^Five jars/, "Save jars");
 
-  expectText("The same $20.00, in five jars.");
+  expectText("The same $20.00, in 5 jars.");
   expectJar("Rainy day jar, $4.00");
 });
 
@@ -67,7 +67,7 @@ it("stores the closing transfers to the chosen jar", async () => {
     { type: "transfer", amountMinor: 200, toJarId: SAVE_JAR_ID },
     { type: "transfer", amountMinor: 400, toJarId: SAVE_JAR_ID },
   ]);
-  expectText("The same $40.00, in three jars.");
+  expectText("The same $40.00, in 3 jars.");
 });
 
 it("enables carry-over together with a plan", async () => {
@@ -91,7 +91,7 @@ it("counts a shared top-up once", async () => {
 
   await press("Share a top-up", "5", "Save top-up");
 
-  expectText("The same $25.00, in three jars.");
+  expectText("The same $25.00, in 3 jars.");
   expectText("$2.50 · $1.50 · $1.00");
 });
 

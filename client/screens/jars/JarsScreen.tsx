@@ -21,9 +21,6 @@ import { RecentJarEntries } from "./RecentJarEntries";
 import { useJarOverview } from "./useJarOverview";
 import { ListGate } from "../shared/ListGate";
 
-/** Four jars are visible while a jar outside the three-jar plan has a balance. */
-const JAR_COUNT_WORDS: Record<number, string> = { 3: "three", 4: "four", 5: "five" };
-
 function JarActions({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
   const addEntry = (type: EntryType): void =>
@@ -53,7 +50,6 @@ function JarOverview({ list, plan }: { list: MoneyList; plan: ActiveJarPlan }): 
   const { formatBalance } = useMoneyFormat(list.currency);
   const editPlan = (selectedPlan: ActiveJarPlan): void =>
     navigation.navigate("JarPlanEditor", { listId: list.id, plan: selectedPlan });
-  const isOverspent = summary.remainingMinor < 0;
 
   return (
     <Screen
@@ -69,9 +65,8 @@ function JarOverview({ list, plan }: { list: MoneyList; plan: ActiveJarPlan }): 
       }
     >
       <Headline>
-        {isOverspent ? "You’re" : "The same"}{" "}
-        <Accent>{formatBalance(summary.remainingMinor)}</Accent>, {isOverspent ? "across" : "in"}{" "}
-        {JAR_COUNT_WORDS[jars.length]} jars.
+        {summary.remainingMinor < 0 ? "You’re" : "The same"}{" "}
+        <Accent>{formatBalance(summary.remainingMinor)}</Accent>, in {jars.length}&nbsp;jars.
       </Headline>
       {!list.archived && <PlanControl value={plan} onChange={editPlan} />}
       <JarGrid jars={jars} currency={list.currency} />
