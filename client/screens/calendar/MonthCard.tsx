@@ -66,7 +66,7 @@ export function MonthCard({ calendar, onShowToday }: MonthCardProps): ReactEleme
       <HStack gap="sm" style={styles.legend}>
         <ResetMarker color="accent" />
         <VStack fill aria-hidden>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxScale={1.4}>
             Reset day
           </AppText>
         </VStack>

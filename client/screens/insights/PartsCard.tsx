@@ -4,7 +4,7 @@ import { Card } from "@/components/Card";
 import { ChartText } from "@/components/charts/ChartText";
 import { LabeledBar } from "@/components/LabeledBar";
 import { SectionLabel } from "@/components/SectionLabel";
-import { HStack } from "@/components/Stack";
+import { HStack, VStack } from "@/components/Stack";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio } from "@/domain/arithmetic";
 import { formatShare } from "@/domain/reportText";
@@ -28,9 +28,14 @@ export function PartsCard({ report, context }: ReportProps): ReactElement {
           color={theme.chart[colorIndex]}
         />
       ))}
-      <HStack justify="space-between" aria-hidden>
-        <ChartText>{formatAmount(0, { trimZeroFraction: true })}</ChartText>
-        <ChartText>{formatAmount(report.spentMinor)}</ChartText>
+      <HStack aria-hidden>
+        <VStack fill>
+          <ChartText>0%</ChartText>
+        </VStack>
+        <ChartText>50%</ChartText>
+        <VStack fill>
+          <ChartText align="right">100%</ChartText>
+        </VStack>
       </HStack>
     </Card>
   );
