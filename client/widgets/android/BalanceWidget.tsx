@@ -2,87 +2,21 @@ import type { ReactElement } from "react";
 import { FlexWidget, SvgWidget } from "react-native-android-widget";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
-import { estimateSerifWidth } from "@/constants/typography";
 import { buildAddToListUrl, buildListUrl } from "@/domain/deepLinks";
 import { drawStroke } from "@/illustrations/drawings/primitives";
 import { buildSvgDocument } from "@/illustrations/svgDocument";
 
+import { BalanceFigures, type BalanceWidgetProps } from "./BalanceFigures";
 import type { BalanceContent } from "./listWidgetContent";
-import {
-  getCoverSize,
-  WidgetCard,
-  WidgetImage,
-  WidgetText,
-  type WidgetLayout,
-} from "./widgetParts";
-
-interface BalanceWidgetProps {
-  content: BalanceContent;
-  layout: WidgetLayout;
-}
+import { getCoverSize, WidgetCard, WidgetImage, WidgetText } from "./widgetParts";
 
 const SMALL_COVER_SIZE = 28;
 /** How far the + button's touch target extends past its circle, into the card's padding. */
 const BUTTON_INSET = 6;
-const MAX_AMOUNT_FONT_SIZE = 50;
-/** The serif face's line height with Android's font padding, in em. */
-const SERIF_LINE_HEIGHT = 1.32;
-const BAR_HEIGHT = 8;
-const CAPTION_HEIGHT = 24;
-const CAPTION_FONT_SIZE = { min: 10, max: 13 };
-/** The mean advance width of a caption character, in em. */
-const CAPTION_CHARACTER_WIDTH = 0.5;
+const MIN_TWO_LINE_NAME_HEIGHT = 140;
 
 function describeBalance({ list, balance, day }: BalanceContent): string {
   return [list.name, balance.spokenText, day.timeLeft, day.dailyAmount].filter(Boolean).join(", ");
-}
-
-/** Shrinks the daily amount to fit, and omits it rather than cutting off its digits. */
-function Caption({ content: { day }, layout }: BalanceWidgetProps): ReactElement {
-  const fullText = [day.timeLeft, layout.isMedium && day.dailyAmount].filter(Boolean).join(" · ");
-  const fittingSize = Math.floor(layout.width / (fullText.length * CAPTION_CHARACTER_WIDTH));
-  const isLegible = fittingSize >= CAPTION_FONT_SIZE.min;
-
-  return (
-    <WidgetText
-      face="sans"
-      text={isLegible ? fullText : day.timeLeft}
-      fontSize={isLegible ? Math.min(fittingSize, CAPTION_FONT_SIZE.max) : CAPTION_FONT_SIZE.max}
-      color={layout.colors.textSecondary}
-      marginTop={6}
-    />
-  );
-}
-
-/** The amount, its bar and its caption, sized to fit `layout`. */
-function Figures({ content, layout }: BalanceWidgetProps): ReactElement {
-  const { colors, width, height } = layout;
-  const { whole, fraction, suffix, fillRatio } = content.balance;
-  const fontSize = Math.floor(
-    Math.min(
-      MAX_AMOUNT_FONT_SIZE,
-      width / estimateSerifWidth(whole + fraction + suffix),
-      (height - BAR_HEIGHT - CAPTION_HEIGHT) / SERIF_LINE_HEIGHT,
-    ),
-  );
-  const barStyle = { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 };
-  const fillWidth = Math.max(BAR_HEIGHT, Math.round(width * fillRatio));
-
-  return (
-    <FlexWidget style={{ width }}>
-      <FlexWidget style={{ flexDirection: "row" }}>
-        <WidgetText face="serif" text={whole} fontSize={fontSize} color={colors.textPrimary} />
-        <WidgetText face="serif" text={fraction} fontSize={fontSize} color={colors.textSecondary} />
-        <WidgetText face="serif" text={suffix} fontSize={fontSize} color={colors.textPrimary} />
-      </FlexWidget>
-      <FlexWidget style={{ ...barStyle, width, backgroundColor: colors.surfaceVariant }}>
-        {fillRatio > 0 && (
-          <FlexWidget style={{ ...barStyle, width: fillWidth, backgroundColor: colors.accent }} />
-        )}
-      </FlexWidget>
-      <Caption content={content} layout={layout} />
-    </FlexWidget>
-  );
 }
 
 function AddButton({ content: { list }, layout: { colors } }: BalanceWidgetProps): ReactElement {
@@ -122,9 +56,13 @@ function SmallBalanceWidget({ content, layout }: BalanceWidgetProps): ReactEleme
           text={list.name}
           color={layout.colors.textPrimary}
           width={layout.width - SMALL_COVER_SIZE - SPACING.sm}
+          maxLines={layout.height < MIN_TWO_LINE_NAME_HEIGHT ? 1 : 2}
         />
       </FlexWidget>
-      <Figures content={content} layout={{ ...layout, height: layout.height - SMALL_COVER_SIZE }} />
+      <BalanceFigures
+        content={content}
+        layout={{ ...layout, height: layout.height - SMALL_COVER_SIZE }}
+      />
     </WidgetCard>
   );
 }
@@ -159,7 +97,7 @@ function MediumBalanceWidget({ content, layout }: BalanceWidgetProps): ReactElem
           />
           <AddButton content={content} layout={layout} />
         </FlexWidget>
-        <Figures
+        <BalanceFigures
           content={content}
           layout={{ ...layout, width, height: layout.height + BUTTON_INSET - MIN_TOUCH_SIZE }}
         />
