@@ -5,7 +5,6 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
@@ -50,7 +49,6 @@ export function BillRow({ bill, dueDate, onPress }: BillRowProps): ReactElement 
   const today = useToday();
   const list = useList(bill.listId ?? undefined);
   const amount = useMoneyFormat(bill.currency).formatAmount(bill.amountMinor);
-  const TitleStack = useIsCompact() ? VStack : HStack;
   const listLabel = list ? `${list.name}${list.archived ? " (archived)" : ""}` : "No list";
   const schedule = formatBillSchedule(bill);
   const status = dueDate ? formatDueStatus(dueDate, today) : "Paused";
@@ -60,12 +58,12 @@ export function BillRow({ bill, dueDate, onPress }: BillRowProps): ReactElement 
     <>
       <DateTile dueDate={dueDate} />
       <VStack fill>
-        <TitleStack justify="space-between" style={styles.titleLine}>
+        <HStack wrap justify="space-between" style={styles.titleLine}>
           <AppText variant="bodyStrong" style={styles.name}>
             {bill.name}
           </AppText>
           <AppText variant="title">{amount}</AppText>
-        </TitleStack>
+        </HStack>
         <AppText variant="caption" color="textSecondary">
           {schedule} · {listLabel}
         </AppText>

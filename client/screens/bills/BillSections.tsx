@@ -32,7 +32,6 @@ function DueBillCard({ occurrence }: { occurrence: BillOccurrence }): ReactEleme
         <Button
           label="Record as paid"
           accessibilityLabel={`Record as paid, ${bill.name}`}
-          icon="check"
           variant="secondary"
           size="small"
           onPress={actions.recordPayment}

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -9,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
+import { useIsCompact } from "@/components/useIsCompact";
 import { useServices } from "@/context/ServicesContext";
 import { usePlus } from "@/hooks/usePlus";
 
@@ -23,6 +25,8 @@ interface PaywallLayoutProps {
   footer: ReactNode;
   children: ReactNode;
 }
+
+const MIN_UNSCROLLED_HEIGHT = 700;
 
 function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): ReactElement {
   const navigation = useNavigation();
@@ -48,7 +52,6 @@ function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): Reac
         </AppText>
         <Headline align="center">{headline}</Headline>
       </VStack>
-      <FeatureList />
       {children}
     </HeroScreen>
   );
@@ -61,6 +64,9 @@ function PlusOffer(): ReactElement {
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const product = products.find(({ id }) => id === selectedProductId) ?? products.at(0);
   const visibleNotice = notice ?? loadNotice;
+  const { height: windowHeight } = useWindowDimensions();
+  // The button is pinned, so the choice of plan must not be hidden below the features.
+  const arePlansFirst = useIsCompact() || windowHeight < MIN_UNSCROLLED_HEIGHT;
 
   return (
     <PaywallLayout
@@ -96,6 +102,7 @@ function PlusOffer(): ReactElement {
         </>
       }
     >
+      {!arePlansFirst && <FeatureList />}
       {product && (
         <PlanPicker
           products={products}
@@ -103,8 +110,10 @@ function PlusOffer(): ReactElement {
           onChange={setSelectedProductId}
         />
       )}
+      {arePlansFirst && <FeatureList />}
       <AppText variant="caption" color="textSecondary" align="center">
-        Lists, lessons and widgets are always free. You can cancel Plus any time in {storeName}.
+        Lists, lessons and widgets are always free. You can stop Plus renewing any time in{" "}
+        {storeName}.
       </AppText>
     </PaywallLayout>
   );
@@ -123,6 +132,7 @@ function PlusConfirmation(): ReactElement {
       }
       footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
     >
+      <FeatureList />
       <AppText color="textSecondary" align="center">
         Thank you! All of this is unlocked. To cancel later, open Settings, then Tuckjar Plus.
       </AppText>

@@ -46,14 +46,14 @@ function ToolCard({ feature, routeName, name, summary }: (typeof TOOLS)[number])
       <Card isPadded={false} style={styles.card}>
         <GradientTile gradientName={gradientName} style={styles.tile}>
           <Drawing markup={draw()} size={100} />
+          {!isActive && (
+            <Card isPadded={false} style={styles.lockBadge}>
+              <Icon name="lock" size={13} />
+            </Card>
+          )}
         </GradientTile>
         <VStack style={styles.text}>
-          <HStack gap="xs">
-            <AppText variant="title" style={styles.name}>
-              {name}
-            </AppText>
-            {!isActive && <Icon name="lock" size={14} color="textSecondary" />}
-          </HStack>
+          <AppText variant="title">{name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {summary}
           </AppText>
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   tile: { height: 112 },
   text: { padding: SPACING.md },
-  name: { flex: 1 },
+  lockBadge: { position: "absolute", top: SPACING.sm, right: SPACING.sm, padding: 6 },
 });
