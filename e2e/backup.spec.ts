@@ -2,10 +2,10 @@ import { readFileSync } from "node:fs";
 
 import { LIST_ID, SECOND_LIST_ID } from "@test/builders";
 
-import { buildTypicalJournal } from "../dev/samples/typicalJournal";
 import type { AppDriver } from "./support/AppDriver";
 import { BACKUP_FIXTURE_PATH, chooseFile, clearStorage, writeRecoveryCopy } from "./support/files";
 import { expect, test } from "./support/fixtures";
+import { buildTypicalJournal } from "../dev/samples/typicalJournal";
 
 function readJournal(path: string) {
   return JSON.parse(readFileSync(path, "utf8")).journal;

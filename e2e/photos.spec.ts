@@ -1,9 +1,9 @@
 import { buildId, buildList, LIST_ID } from "@test/builders";
 
-import samplePhotos from "../dev/samples/photos.json";
 import type { AppDriver } from "./support/AppDriver";
 import { BACKUP_FIXTURE_PATH, chooseFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
+import samplePhotos from "../dev/samples/photos.json";
 
 function getThumbnail(app: AppDriver, photoNumber: number) {
   return app.getControl(`View photo ${photoNumber}`).locator("img");
@@ -36,7 +36,10 @@ test("acceptance 11: after Plus ends, two photos stay visible and adding one pro
 
   await expect(getThumbnail(app, 1)).toHaveJSProperty("naturalWidth", 360);
   await expect(getThumbnail(app, 2)).toHaveJSProperty("naturalWidth", 480);
-  await app.press("Add a photo");
+  await app.press("View photo 2");
+  await expect(app.page.getByRole("dialog").locator("img").nth(1)).toBeInViewport({ ratio: 1 });
+  await expect(app.page.getByRole("dialog").locator("img").nth(1)).toBeVisible();
+  await app.press("Close", "Add a photo");
   await expect(app.getControl("See Plus")).toBeVisible();
 });
 

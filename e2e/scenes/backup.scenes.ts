@@ -54,5 +54,5 @@ defineScene("recovery-newer-version", { sample: "Typical" }, async (app) => {
 defineScene("recovery-start-again", { sample: "Typical" }, async (app) => {
   await app.setOption("Storage", "reads fail");
   await app.restart();
-  await app.press("Start again");
+  await app.press(/^Start again/);
 });

@@ -113,7 +113,11 @@ it("refuses every prefix of a backup as truncated", () => {
 });
 
 it.each([
-  ["entries/0/date", "2027-02-30", "Entry 1 has a date that doesn’t exist."],
+  [
+    "entries/0/date",
+    "2027-02-30",
+    "Entry 1 has a date that doesn’t exist or isn’t written year-month-day.",
+  ],
   ["entries/0/date", "0001-01-01", "Entry 1 has a date too far in the past or future."],
   ["entries/0/amountMinor", 3.2, "Entry 1 has an amount that isn’t a whole number of cents."],
   ["entries/0/amountMinor", -320, "Entry 1 has an amount that doesn’t add up."],
@@ -122,7 +126,7 @@ it.each([
   ["entries/6/jarId", SPEND_JAR_ID, "Entry 7 uses a jar that its list doesn’t have."],
   ["entries/1/allocations/0/jarId", UNKNOWN_ID, "Entry 2 uses a jar that its list doesn’t have."],
   ["entries/4/billId", UNKNOWN_ID, "Entry 5 pays a bill that’s missing."],
-  ["entries/0/photoRefs/0", "../a.jpg", "Entry 1 has details that are missing or mixed up."],
+  ["entries/0/photoRefs/0", "../a.jpg", "Entry 1 has a missing or mixed-up “photoRefs”."],
   ["jars", [], "List 1 is missing some of its jars."],
   ["jars/0/targetPercent", 51, "List 1 has jars that don’t add up to 100%."],
   ["jars/0/order", 1, "List 1 has two jars in one spot."],

@@ -16,7 +16,7 @@ const RECORD_LABELS: Record<CollectionName, string> = {
 
 const MAX_RELATIVE_DAY_COUNT = 30;
 
-/** Returns "Entry 3 has a date that doesn’t exist." `index` starts at 0. */
+/** Returns "Entry 3 is in there twice." `index` starts at 0. */
 export function formatRecordProblem(name: CollectionName, index: number, problem: string): string {
   return `${capitalizeText(RECORD_LABELS[name])} ${index + 1} ${problem}.`;
 }

@@ -5,7 +5,7 @@ import { COLLECTION_NAMES } from "./collections";
 import { journalSchema } from "../schemas/journal";
 
 const PROBLEM_BY_FIELD_PATTERN: [RegExp, string][] = [
-  [/(^date|Date|At|^deadline)$/, "has a date that doesn’t exist"],
+  [/(^date|Date|At|^deadline)$/, "has a date that doesn’t exist or isn’t written year-month-day"],
   [/Minor$|^allocations$/, "has an amount that doesn’t add up"],
   [/^currency$/, "has a currency that Tuckjar doesn’t know"],
   [/^name$/, "has a name that’s missing or too long"],
@@ -13,11 +13,12 @@ const PROBLEM_BY_FIELD_PATTERN: [RegExp, string][] = [
 ];
 
 function describeIssue({ code, path }: z.core.$ZodIssue): string {
-  const fieldName = String(path.at(-1));
+  const fieldName = path.findLast((key) => typeof key === "string");
+  if (fieldName === undefined) return "is scrambled";
   if (fieldName.endsWith("Minor") && code === "invalid_type")
     return "has an amount that isn’t a whole number of cents";
   const match = PROBLEM_BY_FIELD_PATTERN.find(([pattern]) => pattern.test(fieldName));
-  return match?.[1] ?? "has details that are missing or mixed up";
+  return match?.[1] ?? `has a missing or mixed-up “${fieldName}”`;
 }
 
 /**

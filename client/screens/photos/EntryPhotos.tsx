@@ -36,7 +36,16 @@ export function AddPhotoButton({ photoRefs, onChange }: EntryPhotosProps): React
     if (photoRef) onChange([...photoRefs, photoRef]);
   }
 
-  return <IconButton icon="camera" accessibilityLabel="Add a photo" onPress={handlePress} />;
+  // On a small phone the thumbnails are scrolled out of view, so the button also marks them.
+  const variant = photoRefs.length > 0 ? "accent" : "plain";
+  return (
+    <IconButton
+      icon="camera"
+      variant={variant}
+      accessibilityLabel="Add a photo"
+      onPress={handlePress}
+    />
+  );
 }
 
 export function EntryThumbnails({ photoRefs, onChange }: EntryPhotosProps): ReactElement {

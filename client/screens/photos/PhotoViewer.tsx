@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
@@ -45,7 +45,7 @@ function PhotoViewer({
   canRemove,
   onClose,
 }: ViewerOptions & { onClose: (result: ViewerResult) => void }): ReactElement {
-  const { width } = useWindowDimensions();
+  const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
   const isMotionReduced = useReducedMotion();
   const pager = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -68,19 +68,21 @@ function PhotoViewer({
     >
       <ScrollView
         ref={pager}
+        style={styles.pager}
         horizontal
         pagingEnabled
         bounces={false}
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
         onContentSizeChange={() => scrollToPhoto(currentIndex, false)}
         onScroll={({ nativeEvent }) =>
-          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / Math.max(width, 1)))
         }
       >
         {photoRefs.map((photoRef, index) => (
-          <View key={index} aria-hidden={index !== currentIndex} style={{ width }}>
+          <View key={index} aria-hidden={index !== currentIndex} style={{ width, height }}>
             <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.photo}>
               <Photo
                 photoRef={photoRef}
@@ -117,6 +119,7 @@ export function usePhotoViewer(): (options: ViewerOptions) => Promise<ViewerResu
 }
 
 const styles = StyleSheet.create({
+  pager: { flex: 1 },
   photo: { flexGrow: 1 },
   missingPhoto: { paddingHorizontal: SPACING.xxl },
 });

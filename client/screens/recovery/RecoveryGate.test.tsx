@@ -95,7 +95,7 @@ it("stays on the recovery screen if the commit fails", async () => {
 
 it("can return to the recovery copy after restoring a backup file", async () => {
   const app = await renderAfterDamage(corruptIndex);
-  await press("Restore a backup", "Restore");
+  await press(/^Restore a backup/, "Restore");
   await app.navigate("Settings");
 
   await press("Undo restore", "Undo");
@@ -106,15 +106,15 @@ it("can return to the recovery copy after restoring a backup file", async () => 
 it("starts again after a confirmation, and removes the recovery copy", async () => {
   const app = await renderAfterDamage(corruptIndex);
 
-  await press("Start again", "Erase everything");
+  await press(/^Start again/, "Erase everything");
 
   expect(app.getRouteName()).toBe("Onboarding");
   expect(await app.services.fileStore.readDocument(RECOVERY_FILE_NAME)).toBeNull();
 });
 
 describe("the app lock", () => {
-  it.each(["Use the spare copy", "Restore a backup", "Start again"])(
-    "blocks %j without authentication",
+  it.each(["Use the spare copy", /^Restore a backup/, /^Start again/])(
+    "blocks %s without authentication",
     async (label) => {
       const app = await renderAfterDamage(clearRows, true);
       await app.setOption("Authentication", "failed");
@@ -136,10 +136,20 @@ describe("the app lock", () => {
     expectText("Tuckjar is locked.");
   });
 
+  it("is not lost with a journal that has no records", async () => {
+    const app = await renderApp({ journal: {}, settings: { lockEnabled: true } });
+    await app.setLifecycleState("background");
+    app.storage.rows.clear();
+
+    await app.restart();
+
+    expectText("Your journal went missing.");
+  });
+
   it("is assumed to be on without a recovery copy", async () => {
     const app = await renderApp({ journal, options: { Storage: "reads fail" } });
 
-    await press("Start again");
+    await press(/^Start again/);
 
     expect(app.services.deviceAuthenticator.promptMessages).toEqual(["Confirm it’s you"]);
   });

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { HeroScreen } from "@/components/HeroScreen";
+import { useIsCompact } from "@/components/useIsCompact";
 import { useToday } from "@/context/TodayContext";
 import { formatCreationDate } from "@/domain/backup/backupText";
 
@@ -22,7 +23,7 @@ interface RecoveryScreenProps {
 const TEXT_BY_LOAD_STATUS = {
   unreadable: {
     accent: "didn’t open",
-    message: "Nothing has been changed or erased. Trying again often fixes it.",
+    message: "Nothing has been changed or erased.",
   },
   newerVersion: {
     accent: "needs a newer Tuckjar",
@@ -30,7 +31,7 @@ const TEXT_BY_LOAD_STATUS = {
   },
   empty: {
     accent: "went missing",
-    message: "Phones sometimes lose an app’s storage. It’s nothing you did.",
+    message: "Phones sometimes lose an app’s storage.",
   },
 };
 
@@ -40,6 +41,7 @@ export function RecoveryScreen({
   onRecovered,
 }: RecoveryScreenProps): ReactElement {
   const today = useToday();
+  const isCompact = useIsCompact();
   const { activeTaskName, runTask } = useExclusiveTask<"retry" | "copy" | "file" | "erase">();
   const { restoreCopy, restoreFile, confirmErase } = useRecoveryActions(recoveryCopy, onRecovered);
   const { accent, message } = TEXT_BY_LOAD_STATUS[loadStatus];
@@ -60,7 +62,7 @@ export function RecoveryScreen({
   return (
     <HeroScreen
       mascot={loadStatus === "empty" ? { fillRatio: 0 } : { isAsleep: true }}
-      bannerRatio={0.24}
+      bannerRatio={isCompact ? 0.16 : 0.3}
       footer={<Button {...primaryAction} />}
     >
       <Headline align="center">
@@ -69,19 +71,23 @@ export function RecoveryScreen({
       <AppText color="textSecondary" align="center">
         {message}
         {recoveryCopy &&
-          ` Tuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
+          `\nTuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
       </AppText>
       <RowGroup>
-        {copyAction && copyAction !== primaryAction && <TaskRow icon="copy" {...copyAction} />}
+        {copyAction && copyAction !== primaryAction && (
+          <TaskRow icon="copy" description="Kept on this phone" {...copyAction} />
+        )}
         <TaskRow
           icon="download"
           label="Restore a backup"
+          description="From a file you saved"
           isBusy={activeTaskName === "file"}
           onPress={() => runTask("file", restoreFile)}
         />
         <TaskRow
           icon="trash-2"
           label="Start again"
+          description="With an empty journal"
           isDestructive
           isBusy={activeTaskName === "erase"}
           onPress={() => runTask("erase", confirmErase)}

@@ -10,12 +10,10 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 function pickContent(content: string | Uint8Array) {
   const file = new File(Paths.cache, "picked.json");
   file.write(content);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
+  });
   return deviceFileStore.pickFile();
 }
 

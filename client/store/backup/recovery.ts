@@ -25,8 +25,10 @@ export async function findPendingRecovery(context: BackupContext): Promise<Pendi
 
   try {
     const recoveryCopy = await readSnapshot(context, RECOVERY_FILE_NAME);
-    const hadRecords = recoveryCopy !== null && hasRecords(recoveryCopy.journal);
-    return loadStatus === "empty" && !hadRecords ? null : { loadStatus, recoveryCopy };
+    // The lock of an empty journal can still be protecting the undo file.
+    const isDataLost =
+      recoveryCopy !== null && (hasRecords(recoveryCopy.journal) || recoveryCopy.lockEnabled);
+    return loadStatus === "empty" && !isDataLost ? null : { loadStatus, recoveryCopy };
   } catch {
     // An unreadable copy still proves that a journal existed, and the next attempt may read it.
     return { loadStatus, recoveryCopy: null };
