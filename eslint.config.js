@@ -101,6 +101,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ["client/navigation/lazyScreens.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   restrictImports(["index.ts", "client/**"]),
   restrictImports(
     ["client/domain/**"],

@@ -17,9 +17,13 @@ import { ThemeProvider } from "@/context/ThemeContext";
 import { TodayProvider } from "@/context/TodayContext";
 import { useJournalStore } from "@/hooks/useJournalStore";
 import { useSettings } from "@/hooks/useSettings";
+import { DeepLinkHandler } from "@/navigation/DeepLinkHandler";
 import { RootNavigator } from "@/navigation/RootNavigator";
+import { LockGate } from "@/screens/lock/LockGate";
+import { PlusStatusSync } from "@/screens/plus/PlusStatusSync";
 import { RecoveryGate } from "@/screens/recovery/RecoveryGate";
 import type { Services } from "@/services";
+import { WidgetSync } from "@/widgets/WidgetSync";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -30,15 +34,20 @@ function AppContent({ onRetryLoad }: { onRetryLoad: () => Promise<void> }): Reac
 
   return (
     <ThemeProvider preferences={settings}>
-      <SystemAppearance />
-      <OverlayProvider>
-        <ErrorBoundary>
-          <RecoveryGate onRetryLoad={onRetryLoad}>
-            <RootNavigator />
-          </RecoveryGate>
-        </ErrorBoundary>
-      </OverlayProvider>
-      <ToastHost />
+      <SystemAppearance followsSystemTheme={settings.followsSystemTheme} />
+      <LockGate>
+        <OverlayProvider>
+          <ErrorBoundary>
+            <RecoveryGate onRetryLoad={onRetryLoad}>
+              <PlusStatusSync />
+              <RootNavigator />
+              <DeepLinkHandler />
+              <WidgetSync />
+            </RecoveryGate>
+          </ErrorBoundary>
+        </OverlayProvider>
+        <ToastHost />
+      </LockGate>
     </ThemeProvider>
   );
 }

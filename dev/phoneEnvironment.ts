@@ -1,10 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Appearance } from "react-native";
 
+import { deviceCamera } from "@/services/device/camera";
+import { deviceAuthenticator } from "@/services/device/deviceAuthenticator";
 import { DeviceDateTimePicker } from "@/services/device/DeviceDateTimePicker";
 import { deviceSettings } from "@/services/device/deviceSettings";
+import { deviceFileStore } from "@/services/device/fileStore";
 import { deviceLinkOpener } from "@/services/device/linkOpener";
 import { deviceNetworkMonitor } from "@/services/device/networkMonitor";
+import { devicePdfRenderer } from "@/services/device/pdfRenderer";
+import { devicePhotoStore } from "@/services/device/photoStore";
+import { deviceScreenPrivacy } from "@/services/device/screenPrivacy";
 
 import type { DevEnvironment } from "./DevController";
 import { DevOptions } from "./DevOptions";
@@ -24,6 +31,13 @@ export function createPhoneEnvironment(): DevEnvironment {
       deviceSettings: createFakeDeviceSettings(options, deviceSettings),
       linkOpener: deviceLinkOpener,
       networkMonitor: deviceNetworkMonitor,
+      camera: deviceCamera,
+      fileStore: deviceFileStore,
+      photoStore: devicePhotoStore,
+      deviceAuthenticator,
+      nativeAppearance: Appearance,
+      screenPrivacy: deviceScreenPrivacy,
+      pdfRenderer: devicePdfRenderer,
       DateTimePicker: DeviceDateTimePicker,
     },
   };

@@ -2,22 +2,15 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { ColorToken } from "@/constants/theme";
-import { getTextStyle } from "@/constants/typography";
+import { estimateSerifWidth, getTextStyle } from "@/constants/typography";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { sumValues } from "@/domain/arithmetic";
 import { getBalanceParts, joinAmountParts, type AmountParts } from "@/domain/moneyFormat";
 
 import { AppText, type AppTextProps } from "./AppText";
 
 interface AmountStyleProps extends Pick<AppTextProps, "variant" | "align"> {
   isOnInverse?: boolean;
-}
-
-/** Returns an upper bound of the character's advance width in the serif face, in em. */
-function estimateCharacterWidth(character: string): number {
-  if (/[\d$a-z]/.test(character)) return 0.48;
-  return /[\s.,]/.test(character) ? 0.25 : 0.85;
 }
 
 /** A large figure with dimmed fraction digits. It takes its parent's width and shrinks to fit it. */
@@ -31,9 +24,7 @@ export function AmountPartsText({
   const [availableWidth, setAvailableWidth] = useState(0);
   const fractionColor: ColorToken = isOnInverse ? "onInverseSecondary" : "textSecondary";
   // `adjustsFontSizeToFit` does not scale `lineHeight`, so the scale is computed here.
-  const textWidth =
-    sumValues([...joinAmountParts(parts)].map(estimateCharacterWidth)) *
-    getTextStyle(variant, 1).fontSize;
+  const textWidth = estimateSerifWidth(joinAmountParts(parts)) * getTextStyle(variant, 1).fontSize;
 
   return (
     <View

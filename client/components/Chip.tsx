@@ -15,7 +15,7 @@ interface ChipProps {
   icon?: IconName;
   /** Follows `label` and is never truncated. */
   suffix?: string;
-  /** Makes the chip a toggle. Omit it for a chip that performs an action. */
+  /** Highlights the chip. Without `hasMenu`, passing it also makes the chip a toggle. */
   isSelected?: boolean;
   /** Shows a chevron, for a chip that opens a picker. */
   hasMenu?: boolean;
@@ -31,6 +31,7 @@ export function Chip({
   hasMenu,
 }: ChipProps): ReactElement {
   const theme = useTheme();
+  const isToggle = isSelected !== undefined && !hasMenu;
   const contentColor = isSelected ? "onInverse" : "textPrimary";
   const colors = isSelected
     ? { backgroundColor: theme.inverseSurface, borderColor: theme.inverseSurface }
@@ -38,8 +39,8 @@ export function Chip({
 
   return (
     <Touchable
-      role={isSelected === undefined ? "button" : "checkbox"}
-      aria-checked={isSelected}
+      role={isToggle ? "checkbox" : "button"}
+      aria-checked={isToggle ? isSelected : undefined}
       aria-label={accessibilityLabel}
       onPress={onPress}
       style={styles.touchTarget}
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 280,
+    flexShrink: 1,
     paddingVertical: SPACING.xs,
     justifyContent: "center",
   },

@@ -18,6 +18,7 @@ interface EntryListProps {
   /** Scrolls with the list, above the entries. */
   header: ReactElement;
   emptyState?: ReactElement;
+  hasDayLabels?: boolean;
 }
 
 /** A virtualized list of entries with one card per day. Use it in a `Screen` that is not scrollable. */
@@ -26,6 +27,7 @@ export function EntryList({
   renderRow,
   header,
   emptyState,
+  hasDayLabels = true,
 }: EntryListProps): ReactElement {
   const today = useToday();
   const insets = useSafeAreaInsets();
@@ -37,7 +39,7 @@ export function EntryList({
     const isLastOfDay = displayedEntries[index + 1]?.date !== entry.date;
     return (
       <View>
-        {isFirstOfDay && (
+        {hasDayLabels && isFirstOfDay && (
           <SectionLabel style={styles.dayLabel}>
             {formatRelativeDate(entry.date, today)}
           </SectionLabel>

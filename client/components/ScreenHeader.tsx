@@ -59,6 +59,11 @@ const styles = StyleSheet.create({
   },
   pushed: { marginTop: SPACING.xs },
   editor: { marginTop: SPACING.xs, paddingLeft: SCREEN_MARGIN },
-  tab: { minHeight: 0, marginTop: SPACING.lg, paddingHorizontal: SCREEN_MARGIN },
-  title: { flex: 1 },
+  tab: {
+    minHeight: 0,
+    paddingBottom: SPACING.xs,
+    marginTop: SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  title: { flex: 1, marginRight: SPACING.md },
 });

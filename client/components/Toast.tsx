@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
@@ -9,6 +9,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface ToastOptions {
   message: string;
@@ -29,11 +30,11 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(options.message);
 }
 
 function ToastMessage({ message, tone = "success", action }: ToastOptions): ReactElement {
   const theme = useTheme();
+  useAnnouncement(message);
 
   function handleAction(): void {
     Toast.hide();

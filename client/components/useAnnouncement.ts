@@ -1,9 +1,13 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak `message` whenever it changes. */
+import { useIsLocked } from "@/hooks/useIsLocked";
+
+/** Has the screen reader speak `message` whenever it changes, unless the app is locked. */
 export function useAnnouncement(message: string | null): void {
+  const isLocked = useIsLocked();
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isLocked) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isLocked]);
 }

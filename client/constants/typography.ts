@@ -1,5 +1,7 @@
 import type { TextStyle } from "react-native";
 
+import { sumValues } from "@/domain/arithmetic";
+
 /** React Native does not synthesize weights or italics for custom fonts, so each face is a family. */
 export const FONT_FAMILIES = {
   serif: "InstrumentSerif_400Regular",
@@ -49,4 +51,14 @@ export function getTextStyle(
   const { maxScale, fontSize, lineHeight, ...style } = VARIANTS[variant];
   const scale = Math.min(fontScale, maxScale);
   return { ...style, fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+}
+
+function estimateCharacterWidth(character: string): number {
+  if (/[\d$a-z]/.test(character)) return 0.48;
+  return /[\s.,]/.test(character) ? 0.25 : 0.85;
+}
+
+/** Returns an upper bound of the width of `text` in the serif face, in em. */
+export function estimateSerifWidth(text: string): number {
+  return sumValues([...text].map(estimateCharacterWidth));
 }

@@ -1,3 +1,6 @@
+import { getSignedAmount } from "./entries";
+import type { Locale } from "./locale";
+import { formatAmount } from "./moneyFormat";
 import { PART_LABELS } from "./parts";
 import type { Entry, EntryType } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
@@ -43,4 +46,10 @@ export function getEntryDetails(entry: Entry, jars: readonly Jar[]): string {
   ]
     .filter(Boolean)
     .join(" · ");
+}
+
+export function formatEntryAmount(entry: Entry, currency: string, locale: Locale): string {
+  if (entry.type === "note") return "";
+  if (entry.type === "transfer") return formatAmount(entry.amountMinor, currency, locale);
+  return formatAmount(getSignedAmount(entry), currency, locale, { showPlusSign: true });
 }

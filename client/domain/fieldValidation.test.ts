@@ -2,7 +2,7 @@ import { getNameError, getStartDateError, validatePercents } from "./fieldValida
 
 it.each([
   ["  ", "Give it a name."],
-  ["x".repeat(42), "Keep it to 40 characters. That's 2 too many."],
+  ["x".repeat(42), "Keep it to 40 characters. That’s 2 too many."],
   [` ${"x".repeat(40)} `, null],
 ])("validates the name %j", (name, expected) => {
   expect(getNameError(name)).toBe(expected);
@@ -22,7 +22,7 @@ it.each([
   ["1999-12-31", null, "Pick a start date in 2000 or later."],
   ["2028-01-15", null, "A list can start up to a year from today."],
   ["2028-01-14", null, null],
-  ["2027-01-06", "2027-01-05", "Your first entry is on 5 Jan, so the list can't start after that."],
+  ["2027-01-06", "2027-01-05", "Your first entry is on 5 Jan, so the list can’t start after that."],
 ])("validates the start date %s", (startDate, earliestEntryDate, expected) => {
   expect(getStartDateError(startDate, earliestEntryDate, "2027-01-14")).toBe(expected);
 });

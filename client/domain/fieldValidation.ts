@@ -8,7 +8,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MIN_START_DATE } from "./limits";
 function getLengthError(text: string, maxLength: number): string | null {
   const excessLength = text.trim().length - maxLength;
   return excessLength > 0
-    ? `Keep it to ${maxLength} characters. That's ${excessLength} too many.`
+    ? `Keep it to ${maxLength} characters. That’s ${excessLength} too many.`
     : null;
 }
 
@@ -55,7 +55,7 @@ export function getStartDateError(
   if (startDate < MIN_START_DATE) return "Pick a start date in 2000 or later.";
   if (startDate > addYears(today, 1)) return "A list can start up to a year from today.";
   if (earliestEntryDate !== null && startDate > earliestEntryDate) {
-    return `Your first entry is on ${formatShortDate(earliestEntryDate, today)}, so the list can't start after that.`;
+    return `Your first entry is on ${formatShortDate(earliestEntryDate, today)}, so the list can’t start after that.`;
   }
   return null;
 }

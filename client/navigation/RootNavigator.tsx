@@ -7,14 +7,36 @@ import { isDarkTheme } from "@/constants/theme";
 import { useOverlay } from "@/context/OverlayContext";
 import { useTheme } from "@/context/ThemeContext";
 import { useSettings } from "@/hooks/useSettings";
+import { AboutScreen } from "@/screens/about/AboutScreen";
+import { BillEditorScreen } from "@/screens/bills/BillEditorScreen";
+import { BillsScreen } from "@/screens/bills/BillsScreen";
 import { CheckPurchaseScreen } from "@/screens/checkPurchase/CheckPurchaseScreen";
 import { EntryEditorScreen } from "@/screens/entryEditor/EntryEditorScreen";
+import { ForecastScreen } from "@/screens/forecast/ForecastScreen";
+import { ContributionEditorScreen } from "@/screens/goals/ContributionEditorScreen";
+import { GoalDetailScreen } from "@/screens/goals/GoalDetailScreen";
+import { GoalEditorScreen } from "@/screens/goals/GoalEditorScreen";
+import { HistoryScreen } from "@/screens/history/HistoryScreen";
+import { JarPlanEditorScreen } from "@/screens/jars/JarPlanEditorScreen";
+import { JarsScreen } from "@/screens/jars/JarsScreen";
 import { ListDetailScreen } from "@/screens/listDetail/ListDetailScreen";
 import { ListEditorScreen } from "@/screens/listEditor/ListEditorScreen";
 import { MatchWalletScreen } from "@/screens/matchWallet/MatchWalletScreen";
+import { MoneyStoryScreen } from "@/screens/moneyStory/MoneyStoryScreen";
 import { OnboardingScreen } from "@/screens/onboarding/OnboardingScreen";
+import { PaywallScreen } from "@/screens/plus/PaywallScreen";
+import { PlusTermsScreen } from "@/screens/plus/PlusTermsScreen";
+import { PlusToolsScreen } from "@/screens/plus/PlusToolsScreen";
+import { SubscriptionScreen } from "@/screens/plus/SubscriptionScreen";
+import { QuotesScreen } from "@/screens/quotes/QuotesScreen";
+import { RemindersScreen } from "@/screens/reminders/RemindersScreen";
+import { useReminderSync } from "@/screens/reminders/useReminderSync";
 import { ResetPreviewScreen } from "@/screens/resetPreview/ResetPreviewScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { WidgetHelpScreen } from "@/screens/widgetHelp/WidgetHelpScreen";
+import { YearInViewScreen } from "@/screens/yearInView/YearInViewScreen";
 
+import { loadReaderScreen, loadSavingIdeasScreen } from "./lazyScreens";
 import { navigationRef, type RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -24,6 +46,7 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const { onboardingCompleted } = useSettings();
   const { dismissOverlays } = useOverlay();
+  useReminderSync();
   const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(
     () => ({
@@ -47,6 +70,22 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Quotes" component={QuotesScreen} />
+        <Stack.Screen name="SavingIdeas" getComponent={loadSavingIdeasScreen} />
+        <Stack.Screen name="YearInView" component={YearInViewScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Jars" component={JarsScreen} />
+        <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
+        <Stack.Screen name="MoneyStory" component={MoneyStoryScreen} />
+        <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
+        <Stack.Screen name="PlusTools" component={PlusToolsScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="PlusTerms" component={PlusTermsScreen} />
+        <Stack.Screen name="Bills" component={BillsScreen} />
+        <Stack.Screen name="Forecast" component={ForecastScreen} />
 
         {/* Editors are pushed, not presented: a native modal would appear above the lock screen. */}
         <Stack.Group
@@ -60,6 +99,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
           <Stack.Screen name="CheckPurchase" component={CheckPurchaseScreen} />
           <Stack.Screen name="MatchWallet" component={MatchWalletScreen} />
+          <Stack.Screen name="Reader" getComponent={loadReaderScreen} />
+          <Stack.Screen name="JarPlanEditor" component={JarPlanEditorScreen} />
+          <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+          <Stack.Screen name="ContributionEditor" component={ContributionEditorScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="BillEditor" component={BillEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

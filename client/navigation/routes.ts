@@ -6,30 +6,60 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ContributionType } from "@/domain/contributionDraft";
 import type { IsoMonth } from "@/domain/dates";
 import type { EntryPreset } from "@/domain/entryDraft";
+import type { ActiveJarPlan } from "@/domain/jarPlans";
 import type { MoneyList } from "@/domain/schemas/list";
 
 export type TabParamList = {
   Home: undefined;
-  Calendar: { listId?: string; month?: IsoMonth } | undefined;
+  /** `currency` shows every list of that currency instead of `listId`. */
+  Calendar: { listId?: string; currency?: string; month?: IsoMonth } | undefined;
   Insights: { listId?: string } | undefined;
   Goals: undefined;
   Lessons: undefined;
 };
 
+/** An editor creates a new record when the id of that record is omitted. */
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   ListDetail: { listId: string };
-  /** Creates a list when `listId` is omitted. */
   ListEditor: { listId: string } | undefined;
   /** `listEditor` is set when that screen is underneath. A save then closes both. */
   ResetPreview: { editedList: MoneyList; listEditor?: { isPinned: boolean } };
   EntryEditor: { listId: string; entryId?: string; preset?: EntryPreset };
   CheckPurchase: { listId: string };
   MatchWallet: { listId: string };
+  Jars: { listId: string };
+  JarPlanEditor: { listId: string; plan: ActiveJarPlan };
+  History: { listId: string };
+
+  /** `isJustReached` plays the celebration. */
+  GoalDetail: { goalId: string; isJustReached?: boolean };
+  GoalEditor: { goalId: string } | undefined;
+  ContributionEditor: { goalId: string; contributionId?: string; type?: ContributionType };
+
+  SavingIdeas: undefined;
+  Reader: { contentId: string };
+  Quotes: undefined;
+
+  Settings: undefined;
+  Reminders: undefined;
+  WidgetHelp: undefined;
+  About: undefined;
+
+  PlusTools: undefined;
+  Paywall: undefined;
+  Subscription: undefined;
+  PlusTerms: undefined;
+  Bills: undefined;
+  BillEditor: { billId: string } | undefined;
+  Forecast: undefined;
+  YearInView: undefined;
+  MoneyStory: undefined;
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

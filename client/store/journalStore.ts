@@ -31,6 +31,10 @@ export interface JournalStore extends Store {
   dispatch: AppDispatch;
   /** Becomes "loaded" after the first successful commit. */
   getLoadStatus(): LoadStatus;
+  /** Returns the state on disk, which excludes a transaction that is still being written. */
+  getCommittedState(): RootState;
+  /** Calls `listener` after each successful commit. Returns the function that removes it. */
+  subscribeToCommits(listener: () => void): () => void;
 }
 
 /**
@@ -81,6 +85,9 @@ export async function openJournalStore(
   });
   await persistor.flush();
 
+  const commitListeners = new Set<() => void>();
+  let committedState = store.getState();
+
   async function writeState(): Promise<void> {
     await persistor.flush();
     await engine.commitStagedState();
@@ -95,18 +102,27 @@ export async function openJournalStore(
       throw new Error(`Writes are disabled while loadStatus is ${engine.loadStatus}`);
     }
 
-    const previousState = store.getState();
     try {
       actions.forEach((action) => store.dispatch(action));
       await writeState();
     } catch (error) {
-      store.dispatch(stateRolledBack(previousState));
+      store.dispatch(stateRolledBack(committedState));
       // A rejected write may have been applied. If the rollback cannot be written either, storage
       // holds one of the two states, whole. After a failed load there is no state to write back.
       if (engine.loadStatus === "loaded") await writeState().catch(() => undefined);
       throw error;
     }
+    committedState = store.getState();
+    commitListeners.forEach((listener) => listener());
   }
 
-  return { ...store, getLoadStatus: () => engine.loadStatus };
+  return {
+    ...store,
+    getLoadStatus: () => engine.loadStatus,
+    getCommittedState: () => committedState,
+    subscribeToCommits(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+  };
 }

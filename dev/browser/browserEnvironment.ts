@@ -6,6 +6,8 @@ import type { DevEnvironment } from "../DevController";
 import { DevOptions } from "../DevOptions";
 import { createFakeServices } from "../fakes";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { createBrowserFileStore, createBrowserPhotoStore } from "./browserFiles";
+import { createBrowserPdfRenderer } from "./browserPdfRenderer";
 import { indexedDbStorage } from "./indexedDbStorage";
 
 const OPTIONS_KEY = "tuckjar-dev-options";
@@ -21,6 +23,9 @@ export function createBrowserEnvironment(): DevEnvironment {
     services: {
       ...fakes,
       linkOpener: { ...deviceLinkOpener, openSystemSettings: fakes.linkOpener.openSystemSettings },
+      fileStore: createBrowserFileStore(options),
+      photoStore: createBrowserPhotoStore(options),
+      pdfRenderer: createBrowserPdfRenderer(fakes.pdfRenderer),
       DateTimePicker: BrowserDateTimePicker,
     },
   };

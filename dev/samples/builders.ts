@@ -5,6 +5,7 @@ import type { Goal, GoalContribution } from "@/domain/schemas/goal";
 import type { Jar } from "@/domain/schemas/jar";
 import type { Journal } from "@/domain/schemas/journal";
 import type { MoneyList } from "@/domain/schemas/list";
+import type { ContentProgress } from "@/domain/schemas/progress";
 import { DEFAULT_PREFERENCES } from "@/domain/schemas/settings";
 
 /** Returns a deterministic UUID. */
@@ -159,6 +160,18 @@ export function buildBill(overrides: Partial<Bill> = {}): Bill {
     firstDueDate: "2027-01-16",
     repeat: "monthly",
     active: true,
+    ...overrides,
+  };
+}
+
+export function buildProgress(overrides: Partial<ContentProgress> = {}): ContentProgress {
+  return {
+    contentId: "sleep-on-it-first",
+    kind: "guide",
+    pagesSeen: 2,
+    answers: {},
+    completed: false,
+    updatedAt: "2027-01-12T12:00:00.000Z",
     ...overrides,
   };
 }

@@ -17,6 +17,7 @@ import {
   buildId,
   buildJournal,
   buildList,
+  buildProgress,
   buildPurchase,
   buildThreeJars,
   buildTopUp,
@@ -105,6 +106,17 @@ export function buildTypicalJournal(today: IsoDate): Journal {
       buildContribution({ date: addDays(today, -20), amountMinor: 3000, note: "Birthday money" }),
       buildContribution({ date: addDays(today, -6), amountMinor: 1500 }),
       buildContribution({ goalId: secondGoalId, date: addDays(today, -3), amountMinor: 1200 }),
+    ],
+    progress: [
+      buildProgress(),
+      buildProgress({ contentId: "the-after-school-drink", pagesSeen: 1, completed: true }),
+      buildProgress({
+        contentId: "needs-and-wants",
+        kind: "lesson",
+        pagesSeen: 1,
+        completed: true,
+      }),
+      buildProgress({ contentId: "a-spending-plan", kind: "lesson", pagesSeen: 3 }),
     ],
     bills: [buildBill({ firstDueDate: billDate, dueDay: getDayOfMonth(billDate) })],
   });

@@ -19,6 +19,7 @@ import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { useSaveList } from "../shared/useSaveList";
+import { getSettingsRange } from "@/domain/periods";
 
 export function PendingChangeCard({
   list,
@@ -48,6 +49,13 @@ export function PendingChangeCard({
         Split {split}.{" "}
         {settings.carryOver ? "What’s left over is kept." : "It starts fresh each time."}
       </AppText>
+      {getSettingsRange(list, today).settings.allowanceMinor === 0 &&
+        settings.allowanceMinor > 0 && (
+          <Notice
+            tone="info"
+            message="There’s no allowance until then, and none at all without this change."
+          />
+        )}
       {changesSettings(list, edit, today) && (
         <Notice tone="warning" message="Saving what you changed below cancels this." />
       )}
