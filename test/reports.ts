@@ -1,6 +1,10 @@
 import { compareEntries } from "@/domain/entries";
-import { resolveRange, type RangeSelection, type ReportContext } from "@/domain/reportRange";
-import { getSpendingReport } from "@/domain/spendingReport";
+import {
+  resolveRange,
+  type RangeSelection,
+  type ReportContext,
+} from "@/domain/reports/reportRange";
+import { getSpendingReport } from "@/domain/reports/spendingReport";
 
 import { buildList, US_LOCALE } from "./builders";
 

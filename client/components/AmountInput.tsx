@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { formatPlainAmount, getCurrencyAffixes } from "@/domain/moneyFormat";
+import { formatPlainAmount, getCurrencyAffixes } from "@/domain/format/moneyFormat";
 
 import { AppText } from "./AppText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";

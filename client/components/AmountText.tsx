@@ -5,7 +5,7 @@ import type { ColorToken } from "@/constants/theme";
 import { estimateSerifWidth, getTextStyle } from "@/constants/typography";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { getBalanceParts, joinAmountParts, type AmountParts } from "@/domain/moneyFormat";
+import { getBalanceParts, joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
 
 import { AppText, type AppTextProps } from "./AppText";
 

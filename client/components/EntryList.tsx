@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
-import { formatRelativeDate } from "@/domain/dateFormat";
+import { formatRelativeDate } from "@/domain/format/dateFormat";
 import type { Entry } from "@/domain/schemas/entry";
 
 import { Card } from "./Card";

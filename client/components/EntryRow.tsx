@@ -5,9 +5,9 @@ import { RADIUS, SPACING } from "@/constants/layout";
 import type { Theme } from "@/constants/theme";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { formatEntryAmount, getEntryTitle } from "@/domain/entryText";
+import { formatEntryAmount, getEntryTitle } from "@/domain/format/entryText";
+import { formatCount } from "@/domain/format/text";
 import { PARTS, type Entry, type Part } from "@/domain/schemas/entry";
-import { formatCount } from "@/domain/text";
 
 import { AppText } from "./AppText";
 import { Icon, IconBadge, type IconName } from "./Icon";

@@ -5,7 +5,7 @@ import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
 import { getCurrency } from "@/domain/currencies";
-import { applyKeypadKey, KEYPAD_KEYS, type KeypadKey } from "@/domain/keypadInput";
+import { applyKeypadKey, KEYPAD_KEYS, type KeypadKey } from "@/domain/forms/keypadInput";
 
 import { AppText } from "./AppText";
 import { playLightHaptic } from "./haptics";

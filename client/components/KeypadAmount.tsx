@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { getKeypadAmountParts } from "@/domain/keypadInput";
-import { joinAmountParts } from "@/domain/moneyFormat";
+import { joinAmountParts } from "@/domain/format/moneyFormat";
+import { getKeypadAmountParts } from "@/domain/forms/keypadInput";
 
 import { AmountPartsText } from "./AmountText";
 import { useAnnouncement } from "./useAnnouncement";

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { formatWeekday } from "@/domain/dateFormat";
 import { DAYS_PER_WEEK, listWeekdays } from "@/domain/dates";
+import { formatWeekday } from "@/domain/format/dateFormat";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from "react";
 
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
-import { formatMediumDate } from "@/domain/dateFormat";
 import { countDays, getLaterDate, type DateRange, type IsoDate } from "@/domain/dates";
-import { formatCount } from "@/domain/text";
+import { formatMediumDate } from "@/domain/format/dateFormat";
+import { formatCount } from "@/domain/format/text";
 
 import { Button } from "./Button";
 import { RowGroup } from "./Card";

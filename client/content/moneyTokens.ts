@@ -1,6 +1,6 @@
-import { scaleExamplePrice } from "@/domain/examplePrices";
+import { formatAmount } from "@/domain/format/moneyFormat";
+import { scaleExamplePrice } from "@/domain/learning/examplePrices";
 import type { Locale } from "@/domain/locale";
-import { formatAmount } from "@/domain/moneyFormat";
 
 import type { Content } from "./schema";
 

@@ -1,8 +1,8 @@
 import { unparse } from "papaparse";
 
 import { compareEntries } from "./entries";
-import { formatTransferRoute, getEntryTitle, getJarName } from "./entryText";
-import { formatPlainAmount } from "./moneyFormat";
+import { formatTransferRoute, getEntryTitle, getJarName } from "./format/entryText";
+import { formatPlainAmount } from "./format/moneyFormat";
 import type { Entry } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
 import type { MoneyList } from "./schemas/list";

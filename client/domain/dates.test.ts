@@ -1,7 +1,6 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { buildList } from "@test/builders";
 
-import { formatLongDate } from "./dateFormat";
 import {
   addDays,
   addMonths,
@@ -13,6 +12,7 @@ import {
   toIsoDate,
   toLocalNoon,
 } from "./dates";
+import { formatLongDate } from "./format/dateFormat";
 import { getListSummary } from "./ledger";
 
 declare function setTimeZone(timeZone: string): void;

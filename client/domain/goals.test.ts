@@ -7,15 +7,15 @@ import {
   US_LOCALE,
 } from "@test/builders";
 
+import { describeGoalProgress, getMilestoneLabel } from "./format/goalText";
 import {
   createContributionDraft,
   getDeletionError,
   resolveContributionDraft,
   type ContributionDraft,
-} from "./contributionDraft";
-import { createGoalDraft, resolveGoalDraft, type GoalDraft } from "./goalDraft";
+} from "./forms/contributionDraft";
+import { createGoalDraft, resolveGoalDraft, type GoalDraft } from "./forms/goalDraft";
 import { getGoalProgress, getSavedByCurrency, listGoalContributions } from "./goals";
-import { describeGoalProgress, getMilestoneLabel } from "./goalText";
 
 const TODAY = "2027-01-14";
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { buildList, buildPurchase, buildThreeJars } from "@test/builders";
 
-import { getJarNameErrors } from "./jarPlanDraft";
+import { getJarNameErrors } from "./forms/jarPlanDraft";
 import {
   applyJarPlanEdit,
   createJarPlanIdentity,

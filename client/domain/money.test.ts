@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { PROPERTY_OPTIONS } from "@test/arbitraries";
 import { GERMAN_LOCALE, US_LOCALE } from "@test/builders";
 
+import { formatAmount } from "./format/moneyFormat";
 import { MAX_AMOUNT_MINOR } from "./limits";
 import { parseAmount } from "./money";
-import { formatAmount } from "./moneyFormat";
 
 describe.each([".", ","])("with device separator %j", (decimalSeparator) => {
   it.each([

@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 
-import { formatWeekday } from "./dateFormat";
 import { listWeekdays } from "./dates";
+import { formatWeekday } from "./format/dateFormat";
 
 export const DEFAULT_REMINDER_TIME = "18:00";
 

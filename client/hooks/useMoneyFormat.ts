@@ -1,5 +1,5 @@
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { formatAmount, formatBalance, type AmountFormatOptions } from "@/domain/moneyFormat";
+import { formatAmount, formatBalance, type AmountFormatOptions } from "@/domain/format/moneyFormat";
 
 export interface MoneyFormat {
   formatAmount: (amountMinor: number, options?: AmountFormatOptions) => string;

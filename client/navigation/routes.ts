@@ -6,9 +6,9 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { ContributionType } from "@/domain/contributionDraft";
 import type { IsoMonth } from "@/domain/dates";
-import type { EntryPreset } from "@/domain/entryDraft";
+import type { ContributionType } from "@/domain/forms/contributionDraft";
+import type { EntryPreset } from "@/domain/forms/entryDraft";
 import type { ActiveJarPlan } from "@/domain/jarPlans";
 import type { MoneyList } from "@/domain/schemas/list";
 

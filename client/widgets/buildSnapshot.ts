@@ -3,13 +3,13 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import { resolveThemeName, THEMES } from "@/constants/theme";
 import { formatShortAttribution, getDailyQuote } from "@/content/quotes";
 import { addDays, listDates, type DateRange, type IsoDate } from "@/domain/dates";
+import { getBalanceParts } from "@/domain/format/moneyFormat";
+import { getSummaryText } from "@/domain/format/summaryText";
 import { getListSummary, getRemainingRatio } from "@/domain/ledger";
 import type { Locale } from "@/domain/locale";
-import { getBalanceParts } from "@/domain/moneyFormat";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import type { ThemeName } from "@/domain/schemas/settings";
-import { getSummaryText } from "@/domain/summaryText";
 import type { RootState } from "@/store/rootReducer";
 import { selectActiveLists, selectArchivedLists, selectListEntries } from "@/store/selectors";
 

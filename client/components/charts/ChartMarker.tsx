@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
-import type { Coordinate } from "@/domain/chartGeometry";
+import type { Coordinate } from "@/domain/reports/chartGeometry";
 
 export interface MarkerStyle {
   /** Distinguishes kinds of marker without relying on `color`. */

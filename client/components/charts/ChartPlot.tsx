@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/ThemeContext";
-import type { ChartGeometry } from "@/domain/chartGeometry";
+import type { ChartGeometry } from "@/domain/reports/chartGeometry";
 
 import { ChartMarker, type MarkerStyle } from "./ChartMarker";
 import { ChartText, useChartTextMetrics } from "./ChartText";

@@ -2,13 +2,13 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
+import { formatAmount } from "@/domain/format/moneyFormat";
 import {
   findNearestIndex,
   getChartGeometry,
   type ChartPoint,
   type ChartReference,
-} from "@/domain/chartGeometry";
-import { formatAmount } from "@/domain/moneyFormat";
+} from "@/domain/reports/chartGeometry";
 
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BORDER_WIDTH, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import { getLabelWidth, type ChartGeometry } from "@/domain/chartGeometry";
+import { getLabelWidth, type ChartGeometry } from "@/domain/reports/chartGeometry";
 
 import { ChartMarker, type MarkerStyle } from "./ChartMarker";
 import { ChartText, useChartTextMetrics } from "./ChartText";

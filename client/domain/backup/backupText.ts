@@ -1,8 +1,8 @@
-import { formatShortDate } from "../dateFormat";
 import { getDayOffset, toIsoDate, type IsoDate } from "../dates";
-import type { Journal } from "../schemas/journal";
-import { capitalizeText, formatCount } from "../text";
 import type { CollectionName } from "./collections";
+import { formatShortDate } from "../format/dateFormat";
+import { capitalizeText, formatCount } from "../format/text";
+import type { Journal } from "../schemas/journal";
 
 const RECORD_LABELS: Record<CollectionName, string> = {
   lists: "list",

@@ -1,9 +1,9 @@
 import { getFillRatio } from "../arithmetic";
-import { getChartGeometry } from "../chartGeometry";
-import { formatAmount } from "../moneyFormat";
-import { formatShare, getTrend } from "../reportText";
 import { html, type Markup } from "./html";
 import type { Story } from "./storyContent";
+import { formatAmount } from "../format/moneyFormat";
+import { formatShare, getTrend } from "../format/reportText";
+import { getChartGeometry } from "../reports/chartGeometry";
 
 const CHART_SIZE = { width: 640, height: 250, fontSize: 10.5 };
 

@@ -1,16 +1,16 @@
 import type { Theme } from "@/constants/theme";
 
 import { sumValues } from "../arithmetic";
-import { formatWeekday } from "../dateFormat";
 import { getWeekday, isInRange } from "../dates";
-import { formatAmount } from "../moneyFormat";
+import { formatWeekday } from "../format/dateFormat";
+import { formatAmount } from "../format/moneyFormat";
+import { formatCount } from "../format/text";
 import { listPeriodRanges } from "../periods";
-import type { ReportContext } from "../reportRange";
+import type { ReportContext } from "../reports/reportRange";
+import type { SpendingReport } from "../reports/spendingReport";
 import type { Entry } from "../schemas/entry";
 import type { Jar } from "../schemas/jar";
 import { groupSpending } from "../spending";
-import type { SpendingReport } from "../spendingReport";
-import { formatCount } from "../text";
 
 export interface Story {
   report: SpendingReport;

@@ -1,10 +1,10 @@
-import { formatDate } from "../dateFormat";
 import { getMonth } from "../dates";
-import { formatEntryAmount, getEntryDetails, getEntryTitle } from "../entryText";
-import { formatAmount } from "../moneyFormat";
+import { formatDate } from "../format/dateFormat";
+import { formatEntryAmount, getEntryDetails, getEntryTitle } from "../format/entryText";
+import { formatAmount } from "../format/moneyFormat";
+import { formatCount } from "../format/text";
 import type { Entry } from "../schemas/entry";
 import { groupSpending } from "../spending";
-import { formatCount } from "../text";
 import { html, type Markup } from "./html";
 import {
   getListedEntries,

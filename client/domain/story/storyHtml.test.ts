@@ -9,9 +9,9 @@ import {
 } from "@test/builders";
 import { buildReport } from "@test/reports";
 
-import type { ReportContext } from "../reportRange";
 import type { Story } from "./storyContent";
 import { buildStoryHtml } from "./storyHtml";
+import type { ReportContext } from "../reports/reportRange";
 
 function buildHtml(context: Partial<ReportContext>, overrides: Partial<Story> = {}) {
   return buildStoryHtml({

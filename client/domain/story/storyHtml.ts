@@ -3,15 +3,15 @@ import { drawMascot } from "@/illustrations/drawings/mascot";
 import { GRADIENTS } from "@/illustrations/palette";
 import { buildSvgDocument, buildTileSvg } from "@/illustrations/svgDocument";
 
-import { formatDate } from "../dateFormat";
 import type { DateRange } from "../dates";
-import { getHighlights, getReportHeadline } from "../reportText";
 import { html, type Markup } from "./html";
 import { buildPartsCard, buildTrendCard } from "./storyCharts";
 import { getStorySentences, type Story } from "./storyContent";
 import { buildEntriesSection, buildPhoto } from "./storyEntries";
 import { buildStoryStyles } from "./storyStyles";
-import { describeDuration } from "../reportRange";
+import { formatDate } from "../format/dateFormat";
+import { getHighlights, getReportHeadline } from "../format/reportText";
+import { describeDuration } from "../reports/reportRange";
 
 const DATE_PATTERN = "d MMM yyyy";
 

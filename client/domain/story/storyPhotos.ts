@@ -1,6 +1,6 @@
-import type { MoneyList } from "../schemas/list";
-import type { SpendingReport } from "../spendingReport";
 import { getListedPhotoRefs } from "./storyContent";
+import type { SpendingReport } from "../reports/spendingReport";
+import type { MoneyList } from "../schemas/list";
 
 /** With the fonts, and encoded once more, this stays under the 20 MB that Android's WebView loads. */
 const MAX_BASE64_LENGTH = 10_000_000;

@@ -10,8 +10,8 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { VStack } from "@/components/Stack";
 import { useDatePicker } from "@/components/useDatePicker";
 import { useToday } from "@/context/TodayContext";
-import { formatBillSchedule } from "@/domain/billText";
-import { formatRelativeDate } from "@/domain/dateFormat";
+import { formatBillSchedule } from "@/domain/format/billText";
+import { formatRelativeDate } from "@/domain/format/dateFormat";
 import { useActiveLists } from "@/hooks/useLists";
 
 import type { BillForm } from "./useBillForm";

@@ -10,7 +10,7 @@ import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
 import type { BillPlan } from "@/domain/billPlan";
 import type { BillOccurrence } from "@/domain/bills";
-import { formatDueStatus } from "@/domain/billText";
+import { formatDueStatus } from "@/domain/format/billText";
 
 import { BillRow } from "./BillRow";
 import { useBillActions } from "./useBillActions";

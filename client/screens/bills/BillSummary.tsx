@@ -7,8 +7,8 @@ import { InverseCard } from "@/components/InverseCard";
 import { useToday } from "@/context/TodayContext";
 import { BILL_PLAN_DAY_COUNT, type BillPlan } from "@/domain/billPlan";
 import { sumOccurrencesByCurrency, type BillOccurrence } from "@/domain/bills";
-import { formatDueDate } from "@/domain/billText";
-import { formatCount } from "@/domain/text";
+import { formatDueDate } from "@/domain/format/billText";
+import { formatCount } from "@/domain/format/text";
 
 function NextBillHeadline({ occurrence }: { occurrence?: BillOccurrence }): ReactElement {
   const today = useToday();

@@ -4,7 +4,7 @@ import { useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useToday } from "@/context/TodayContext";
 import { resumeBill, skipOccurrence, type BillOccurrence } from "@/domain/bills";
-import { formatShortDate } from "@/domain/dateFormat";
+import { formatShortDate } from "@/domain/format/dateFormat";
 import { getListStatus } from "@/domain/ledger";
 import { useActiveLists } from "@/hooks/useLists";
 import { useSave } from "@/hooks/useSave";

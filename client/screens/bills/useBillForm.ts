@@ -1,15 +1,15 @@
 import { showToast } from "@/components/Toast";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
+import type { BillOccurrence } from "@/domain/bills";
 import {
   createBillDraft,
   createBlankBillDraft,
   resolveBillDraft,
   type BillDraft,
   type BillErrors,
-} from "@/domain/billDraft";
-import type { BillOccurrence } from "@/domain/bills";
-import { hasErrors } from "@/domain/fieldValidation";
+} from "@/domain/forms/billDraft";
+import { hasErrors } from "@/domain/forms/fieldValidation";
 import type { Bill } from "@/domain/schemas/bill";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useDraft, type UpdateDraft } from "@/hooks/useDraft";

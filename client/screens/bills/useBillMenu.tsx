@@ -7,7 +7,7 @@ import { Sheet } from "@/components/Sheet";
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
 import type { BillOccurrence } from "@/domain/bills";
-import { formatMediumDate } from "@/domain/dateFormat";
+import { formatMediumDate } from "@/domain/format/dateFormat";
 import { useList } from "@/hooks/useLists";
 
 import type { BillActions } from "./useBillActions";

@@ -8,8 +8,8 @@ import { Screen } from "@/components/Screen";
 import { HStack, VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
 import { getYear, type IsoMonth } from "@/domain/dates";
+import { formatMonthName } from "@/domain/reports/yearOverview";
 import type { Entry } from "@/domain/schemas/entry";
-import { formatMonthName } from "@/domain/yearOverview";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import type { TabScreenProps } from "@/navigation/routes";
 

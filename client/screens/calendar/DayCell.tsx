@@ -9,11 +9,11 @@ import { applyOpacity } from "@/constants/theme";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
-import type { CalendarDay } from "@/domain/calendar";
-import { formatCompactDigits } from "@/domain/compactAmount";
-import { formatLongDate } from "@/domain/dateFormat";
 import { getDayOfMonth, type IsoDate } from "@/domain/dates";
-import { formatAmount } from "@/domain/moneyFormat";
+import { formatCompactDigits } from "@/domain/format/compactAmount";
+import { formatLongDate } from "@/domain/format/dateFormat";
+import { formatAmount } from "@/domain/format/moneyFormat";
+import type { CalendarDay } from "@/domain/reports/calendar";
 
 import { ResetMarker } from "./ResetMarker";
 

@@ -8,9 +8,9 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { HStack, VStack } from "@/components/Stack";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
-import { canAddEntry } from "@/domain/calendar";
-import { formatLongDate, formatShortDate } from "@/domain/dateFormat";
 import type { IsoDate } from "@/domain/dates";
+import { formatLongDate, formatShortDate } from "@/domain/format/dateFormat";
+import { canAddEntry } from "@/domain/reports/calendar";
 
 import type { CalendarState } from "./useCalendar";
 import { useListPicker } from "../shared/useListPicker";

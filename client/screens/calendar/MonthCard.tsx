@@ -9,8 +9,8 @@ import { HStack, VStack } from "@/components/Stack";
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { formatMonth, formatWeekday } from "@/domain/dateFormat";
 import { DAYS_PER_WEEK, listWeekdays } from "@/domain/dates";
+import { formatMonth, formatWeekday } from "@/domain/format/dateFormat";
 
 import { DayCell } from "./DayCell";
 import { ResetMarker } from "./ResetMarker";

@@ -4,7 +4,7 @@ import { Chip } from "@/components/Chip";
 import { IconBadge } from "@/components/Icon";
 import { useOptionPicker } from "@/components/useOptionPicker";
 import { useTheme } from "@/context/ThemeContext";
-import { getSharedCurrencies } from "@/domain/calendar";
+import { getSharedCurrencies } from "@/domain/reports/calendar";
 import type { MoneyList } from "@/domain/schemas/list";
 
 import { toListOption } from "../shared/useListPicker";

@@ -2,7 +2,6 @@ import { useMemo, useState } from "react";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { getMonthBounds, getMonthGrid, getResetDates, type MonthGrid } from "@/domain/calendar";
 import {
   addMonths,
   getEarlierDate,
@@ -13,6 +12,12 @@ import {
   type IsoMonth,
 } from "@/domain/dates";
 import { compareEntries } from "@/domain/entries";
+import {
+  getMonthBounds,
+  getMonthGrid,
+  getResetDates,
+  type MonthGrid,
+} from "@/domain/reports/calendar";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import { groupSpending } from "@/domain/spending";

@@ -9,7 +9,7 @@ import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { validateAmount } from "@/domain/amountValidation";
+import { validateAmount } from "@/domain/forms/amountValidation";
 import { checkPurchase } from "@/domain/ledger";
 import { getNextResetDate, getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";

@@ -10,11 +10,11 @@ import { applyOpacity } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
 import { getFillRatio } from "@/domain/arithmetic";
-import { formatDate, formatShortDate } from "@/domain/dateFormat";
 import { DAYS_PER_WEEK, listDates } from "@/domain/dates";
+import { formatDate, formatShortDate } from "@/domain/format/dateFormat";
+import { formatCount } from "@/domain/format/text";
 import type { ListSummary } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
-import { formatCount } from "@/domain/text";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface DailyFigureProps {

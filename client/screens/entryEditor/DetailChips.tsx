@@ -6,9 +6,9 @@ import { useConfirm } from "@/components/ConfirmDialog";
 import { Notice } from "@/components/Notice";
 import { VStack } from "@/components/Stack";
 import { useDatePicker } from "@/components/useDatePicker";
-import { formatRelativeDate, formatShortDate } from "@/domain/dateFormat";
 import { getLaterDate, type IsoDate } from "@/domain/dates";
-import { isPurchaseOrTopUp } from "@/domain/entryDraft";
+import { formatRelativeDate, formatShortDate } from "@/domain/format/dateFormat";
+import { isPurchaseOrTopUp } from "@/domain/forms/entryDraft";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/Notice";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { formatShortDate } from "@/domain/dateFormat";
-import { ENTRY_TYPE_LABELS } from "@/domain/entryText";
+import { formatShortDate } from "@/domain/format/dateFormat";
+import { ENTRY_TYPE_LABELS } from "@/domain/format/entryText";
 import { ENTRY_TYPES } from "@/domain/schemas/entry";
 
 import type { EntryForm } from "./useEntryForm";

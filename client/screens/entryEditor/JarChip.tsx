@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Chip } from "@/components/Chip";
 import type { Option } from "@/components/RadioList";
 import { useOptionPicker } from "@/components/useOptionPicker";
-import { getJarName } from "@/domain/entryText";
+import { getJarName } from "@/domain/format/entryText";
 import { getVisibleJars } from "@/domain/jars";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -7,7 +7,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { SPACING } from "@/constants/layout";
-import { isPurchaseOrTopUp } from "@/domain/entryDraft";
+import { isPurchaseOrTopUp } from "@/domain/forms/entryDraft";
 import type { EntryType } from "@/domain/schemas/entry";
 
 import type { EntryForm } from "./useEntryForm";

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from "react";
 
 import { Chip, ChipScroller } from "@/components/Chip";
+import { toKeypadText } from "@/domain/forms/keypadInput";
+import { getRecentPurchases } from "@/domain/forms/recentPurchases";
 import { getPlanJars } from "@/domain/jars";
-import { toKeypadText } from "@/domain/keypadInput";
-import { getRecentPurchases } from "@/domain/recentPurchases";
 import type { Entry } from "@/domain/schemas/entry";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -4,6 +4,7 @@ import { useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
+import { getKindLabel } from "@/domain/format/entryText";
 import {
   createBlankEntry,
   createEntryDraft,
@@ -12,10 +13,9 @@ import {
   type EntryDraft,
   type EntryErrors,
   type EntryPreset,
-} from "@/domain/entryDraft";
-import { getEntryEffect, type EntryEffect } from "@/domain/entryEffect";
-import { getKindLabel } from "@/domain/entryText";
-import { hasErrors } from "@/domain/fieldValidation";
+} from "@/domain/forms/entryDraft";
+import { getEntryEffect, type EntryEffect } from "@/domain/forms/entryEffect";
+import { hasErrors } from "@/domain/forms/fieldValidation";
 import { getJarBalances } from "@/domain/jars";
 import { getListSummary } from "@/domain/ledger";
 import type { Entry } from "@/domain/schemas/entry";

@@ -6,12 +6,12 @@ import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { formatBillNames } from "@/domain/billText";
-import { formatShortDate } from "@/domain/dateFormat";
 import type { IsoDate } from "@/domain/dates";
 import { MIN_SAMPLE_DAY_COUNT } from "@/domain/forecast";
+import { formatBillNames } from "@/domain/format/billText";
+import { formatShortDate } from "@/domain/format/dateFormat";
+import { formatCount } from "@/domain/format/text";
 import { getSettingsRange } from "@/domain/periods";
-import { formatCount } from "@/domain/text";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ForecastProps } from "./ForecastSummary";

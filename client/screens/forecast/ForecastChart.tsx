@@ -7,9 +7,9 @@ import { LineChart, type LineChartPoint } from "@/components/charts/LineChart";
 import { HStack } from "@/components/Stack";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
-import { formatDate, formatRelativeDate } from "@/domain/dateFormat";
 import type { IsoDate } from "@/domain/dates";
 import type { Forecast, ForecastDay } from "@/domain/forecast";
+import { formatDate, formatRelativeDate } from "@/domain/format/dateFormat";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 const MARKERS = {

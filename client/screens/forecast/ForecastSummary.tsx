@@ -5,9 +5,9 @@ import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { InverseCard } from "@/components/InverseCard";
 import { useToday } from "@/context/TodayContext";
-import { formatMediumDate, formatShortDate } from "@/domain/dateFormat";
 import type { IsoDate } from "@/domain/dates";
 import type { Forecast } from "@/domain/forecast";
+import { formatMediumDate, formatShortDate } from "@/domain/format/dateFormat";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -6,8 +6,8 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
 import { sumOccurrences, type BillOccurrence } from "@/domain/bills";
-import { formatDueDate } from "@/domain/billText";
-import { formatCount } from "@/domain/text";
+import { formatDueDate } from "@/domain/format/billText";
+import { formatCount } from "@/domain/format/text";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface OccurrencesProps {

@@ -12,8 +12,8 @@ import { HStack } from "@/components/Stack";
 import { useDatePicker } from "@/components/useDatePicker";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
-import { formatRelativeDate } from "@/domain/dateFormat";
 import { getLaterDate } from "@/domain/dates";
+import { formatRelativeDate } from "@/domain/format/dateFormat";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ContributionForm } from "./useContributionForm";

@@ -13,7 +13,7 @@ import { useIsCompact } from "@/components/useIsCompact";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
-import { formatRelativeDate } from "@/domain/dateFormat";
+import { formatRelativeDate } from "@/domain/format/dateFormat";
 import type { GoalContribution } from "@/domain/schemas/goal";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -12,8 +12,8 @@ import { Row } from "@/components/Row";
 import { showToast } from "@/components/Toast";
 import { useDatePicker } from "@/components/useDatePicker";
 import { useToday } from "@/context/TodayContext";
-import { formatMediumDate } from "@/domain/dateFormat";
 import { addDays } from "@/domain/dates";
+import { formatMediumDate } from "@/domain/format/dateFormat";
 
 import type { GoalForm } from "./useGoalForm";
 

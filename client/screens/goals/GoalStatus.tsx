@@ -5,7 +5,7 @@ import { Icon } from "@/components/Icon";
 import { HStack, VStack } from "@/components/Stack";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { describeGoalProgress } from "@/domain/goalText";
+import { describeGoalProgress } from "@/domain/format/goalText";
 
 import type { GoalWithProgress } from "./useGoals";
 

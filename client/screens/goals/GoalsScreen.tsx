@@ -7,7 +7,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { formatAmount } from "@/domain/moneyFormat";
+import { formatAmount } from "@/domain/format/moneyFormat";
 import type { TabScreenProps } from "@/navigation/routes";
 
 import { GoalCard } from "./GoalCard";

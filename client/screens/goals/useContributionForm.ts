@@ -12,8 +12,8 @@ import {
   type ContributionDraft,
   type ContributionErrors,
   type ContributionType,
-} from "@/domain/contributionDraft";
-import { hasErrors } from "@/domain/fieldValidation";
+} from "@/domain/forms/contributionDraft";
+import { hasErrors } from "@/domain/forms/fieldValidation";
 import { getGoalProgress, getSavedAmount, type GoalProgress } from "@/domain/goals";
 import type { Goal, GoalContribution } from "@/domain/schemas/goal";
 import { useDraft, type UpdateDraft } from "@/hooks/useDraft";

@@ -4,16 +4,16 @@ import { useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { hasErrors } from "@/domain/fieldValidation";
+import { describeGoalProgress } from "@/domain/format/goalText";
+import { hasErrors } from "@/domain/forms/fieldValidation";
 import {
   createBlankGoal,
   createGoalDraft,
   resolveGoalDraft,
   type GoalDraft,
   type GoalErrors,
-} from "@/domain/goalDraft";
+} from "@/domain/forms/goalDraft";
 import { getGoalProgress } from "@/domain/goals";
-import { describeGoalProgress } from "@/domain/goalText";
 import type { Goal } from "@/domain/schemas/goal";
 import { useDraft, type UpdateDraft } from "@/hooks/useDraft";
 import { useActiveLists } from "@/hooks/useLists";

@@ -4,7 +4,6 @@ import { Chip } from "@/components/Chip";
 import { useDateRangePicker } from "@/components/useDateRangePicker";
 import { useOptionPicker } from "@/components/useOptionPicker";
 import { useToday } from "@/context/TodayContext";
-import { formatDateRange } from "@/domain/dateFormat";
 import {
   addDays,
   addMonths,
@@ -14,6 +13,7 @@ import {
   type DateRange,
   type IsoDate,
 } from "@/domain/dates";
+import { formatDateRange } from "@/domain/format/dateFormat";
 
 import type { HistorySearch } from "./useHistorySearch";
 

@@ -9,7 +9,7 @@ import { Accent } from "@/components/Headline";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { VStack } from "@/components/Stack";
-import { ENTRY_TYPE_LABELS } from "@/domain/entryText";
+import { ENTRY_TYPE_LABELS } from "@/domain/format/entryText";
 import { PART_LABELS } from "@/domain/parts";
 import { ENTRY_TYPES, PARTS } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";

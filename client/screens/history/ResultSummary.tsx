@@ -4,7 +4,7 @@ import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
-import { formatCount } from "@/domain/text";
+import { formatCount } from "@/domain/format/text";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { HistorySearch } from "./useHistorySearch";

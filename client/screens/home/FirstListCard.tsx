@@ -12,8 +12,8 @@ import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/layout";
+import { getPeriodLabels } from "@/domain/format/scheduleText";
 import type { ListSummary } from "@/domain/ledger";
-import { getPeriodLabels } from "@/domain/scheduleText";
 import type { MoneyList } from "@/domain/schemas/list";
 
 import { useListCard } from "./useListCard";

@@ -4,10 +4,10 @@ import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { formatLongDate, formatShortDate } from "@/domain/dateFormat";
+import { formatLongDate, formatShortDate } from "@/domain/format/dateFormat";
+import { formatUpcomingDate, getPeriodLabels } from "@/domain/format/scheduleText";
 import type { ListSummary } from "@/domain/ledger";
 import { getNextResetDate } from "@/domain/periods";
-import { formatUpcomingDate, getPeriodLabels } from "@/domain/scheduleText";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

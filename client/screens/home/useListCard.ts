@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
+import { getSummaryText } from "@/domain/format/summaryText";
 import type { ListSummary } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
-import { getSummaryText } from "@/domain/summaryText";
 
 interface ListCardModel {
   detailLines: string[];

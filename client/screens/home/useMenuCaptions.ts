@@ -1,13 +1,13 @@
 import { GUIDE_COUNT, LESSON_COUNT } from "@/content/counts";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { formatMonth } from "@/domain/dateFormat";
 import { getMonth } from "@/domain/dates";
+import { formatMonth } from "@/domain/format/dateFormat";
+import { formatAmount } from "@/domain/format/moneyFormat";
+import { formatCount } from "@/domain/format/text";
 import { getSavedByCurrency } from "@/domain/goals";
 import type { Locale } from "@/domain/locale";
-import { formatAmount } from "@/domain/moneyFormat";
 import type { Goal, GoalContribution } from "@/domain/schemas/goal";
-import { formatCount } from "@/domain/text";
 import { useAppSelector } from "@/hooks/useAppStore";
 
 function getGoalsCaption(

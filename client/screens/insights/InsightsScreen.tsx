@@ -5,8 +5,8 @@ import { ChipGroup } from "@/components/Chip";
 import { Accent, Headline } from "@/components/Headline";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
+import { getHighlights, getReportHeadline } from "@/domain/format/reportText";
 import { getListStatus } from "@/domain/ledger";
-import { getHighlights, getReportHeadline } from "@/domain/reportText";
 import type { TabScreenProps } from "@/navigation/routes";
 
 import { NoSpendingState } from "./NoSpendingState";

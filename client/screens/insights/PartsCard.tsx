@@ -7,7 +7,7 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { HStack, VStack } from "@/components/Stack";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio } from "@/domain/arithmetic";
-import { formatShare } from "@/domain/reportText";
+import { formatShare } from "@/domain/format/reportText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ReportProps } from "../shared/useSpendingReport";

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from "react";
 import { Card } from "@/components/Card";
 import { LineChart } from "@/components/charts/LineChart";
 import { SectionLabel } from "@/components/SectionLabel";
-import { getTrend } from "@/domain/reportText";
+import { getTrend } from "@/domain/format/reportText";
 
 import type { ReportProps } from "../shared/useSpendingReport";
 

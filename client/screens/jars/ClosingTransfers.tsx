@@ -6,7 +6,7 @@ import { Card, RowGroup } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
-import { formatTransferRoute } from "@/domain/entryText";
+import { formatTransferRoute } from "@/domain/format/entryText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { JarPlanForm } from "./useJarPlanForm";

@@ -7,9 +7,9 @@ import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { formatFrequency } from "@/domain/format/scheduleText";
 import type { JarSummary } from "@/domain/jarSummary";
 import type { Schedule } from "@/domain/schedule";
-import { formatFrequency } from "@/domain/scheduleText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface JarPercentListProps {

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { RowGroup } from "@/components/Card";
 import { EntryRow } from "@/components/EntryRow";
 import { SectionLabel } from "@/components/SectionLabel";
-import { formatTransferRoute } from "@/domain/entryText";
+import { formatTransferRoute } from "@/domain/format/entryText";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListJars } from "@/hooks/useListJars";

@@ -5,14 +5,14 @@ import { showToast } from "@/components/Toast";
 import { useServices } from "@/context/ServicesContext";
 import { useToday } from "@/context/TodayContext";
 import { sumValues } from "@/domain/arithmetic";
-import { validatePercents } from "@/domain/fieldValidation";
+import { validatePercents } from "@/domain/forms/fieldValidation";
 import {
   getInitialJarNames,
   getInitialPercentTexts,
   getJarNameErrors,
   renameJars,
   type JarPlanDraft,
-} from "@/domain/jarPlanDraft";
+} from "@/domain/forms/jarPlanDraft";
 import {
   applyJarPlanEdit,
   createJarPlanIdentity,

@@ -11,10 +11,10 @@ import { Touchable } from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
-import { formatDateRange, formatShortDate } from "@/domain/dateFormat";
-import { formatFrequency } from "@/domain/scheduleText";
+import { formatDateRange, formatShortDate } from "@/domain/format/dateFormat";
+import { formatFrequency } from "@/domain/format/scheduleText";
+import { formatCount } from "@/domain/format/text";
 import type { MoneyList } from "@/domain/schemas/list";
-import { formatCount } from "@/domain/text";
 import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { BreakdownSheet } from "./BreakdownSheet";

@@ -6,9 +6,9 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { Sheet } from "@/components/Sheet";
 import { HStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { formatDateRange } from "@/domain/dateFormat";
+import { formatDateRange } from "@/domain/format/dateFormat";
+import { getPeriodLabels } from "@/domain/format/scheduleText";
 import type { Period } from "@/domain/ledger";
-import { getPeriodLabels } from "@/domain/scheduleText";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface BreakdownSheetProps {

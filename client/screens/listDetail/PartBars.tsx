@@ -5,9 +5,9 @@ import { Card } from "@/components/Card";
 import { LabeledBar } from "@/components/LabeledBar";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio } from "@/domain/arithmetic";
+import { getPeriodLabels } from "@/domain/format/scheduleText";
 import type { Period } from "@/domain/ledger";
 import { getPartBreakdown, PART_LABELS } from "@/domain/parts";
-import { getPeriodLabels } from "@/domain/scheduleText";
 import type { Entry } from "@/domain/schemas/entry";
 import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -6,7 +6,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import type { ListErrors } from "@/domain/listDraft";
+import type { ListErrors } from "@/domain/forms/listDraft";
 import type { MoneyList } from "@/domain/schemas/list";
 import type { RootStackScreenProps } from "@/navigation/routes";
 

@@ -7,8 +7,8 @@ import { Row } from "@/components/Row";
 import { ToggleRow } from "@/components/ToggleRow";
 import { useDatePicker } from "@/components/useDatePicker";
 import { useToday } from "@/context/TodayContext";
-import { formatRelativeDate } from "@/domain/dateFormat";
 import { addYears } from "@/domain/dates";
+import { formatRelativeDate } from "@/domain/format/dateFormat";
 
 import type { ListForm } from "./useListForm";
 

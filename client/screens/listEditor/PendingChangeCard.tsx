@@ -6,7 +6,8 @@ import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
 import { useToday } from "@/context/TodayContext";
-import { formatMediumDate } from "@/domain/dateFormat";
+import { formatMediumDate } from "@/domain/format/dateFormat";
+import { formatFrequency } from "@/domain/format/scheduleText";
 import {
   cancelPendingChange,
   changesSettings,
@@ -14,12 +15,11 @@ import {
   type SettingsEdit,
 } from "@/domain/listChanges";
 import { getSplitAmounts } from "@/domain/parts";
-import { formatFrequency } from "@/domain/scheduleText";
+import { getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { useSaveList } from "../shared/useSaveList";
-import { getSettingsRange } from "@/domain/periods";
 
 export function PendingChangeCard({
   list,

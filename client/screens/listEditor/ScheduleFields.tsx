@@ -10,9 +10,9 @@ import { Select } from "@/components/Select";
 import { VStack } from "@/components/Stack";
 import { WeekdayPicker } from "@/components/WeekdayPicker";
 import { useToday } from "@/context/TodayContext";
+import { describeFirstPeriods, formatMonthDay } from "@/domain/format/scheduleText";
 import { MAX_RESET_MONTH_DAY } from "@/domain/limits";
 import { usesResetWeekday } from "@/domain/schedule";
-import { describeFirstPeriods, formatMonthDay } from "@/domain/scheduleText";
 import type { Interval } from "@/domain/schemas/list";
 
 import type { ListForm } from "./useListForm";

@@ -14,9 +14,9 @@ import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
+import { changeSplitMode } from "@/domain/forms/splitDraft";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
-import { changeSplitMode } from "@/domain/splitDraft";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ListForm } from "./useListForm";

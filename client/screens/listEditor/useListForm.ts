@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { hasErrors } from "@/domain/fieldValidation";
-import { applySettingsEdit, movesPeriodBoundaries } from "@/domain/listChanges";
+import { hasErrors } from "@/domain/forms/fieldValidation";
 import {
   createList,
   createListDraft,
@@ -11,7 +10,8 @@ import {
   resolveListDraft,
   type ListDraft,
   type ResolvedListDraft,
-} from "@/domain/listDraft";
+} from "@/domain/forms/listDraft";
+import { applySettingsEdit, movesPeriodBoundaries } from "@/domain/listChanges";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDraft, type UpdateDraft } from "@/hooks/useDraft";

@@ -7,7 +7,8 @@ import { RadioList, type Option } from "@/components/RadioList";
 import { Sheet } from "@/components/Sheet";
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
-import { formatLongDate, formatShortDate } from "@/domain/dateFormat";
+import { formatLongDate, formatShortDate } from "@/domain/format/dateFormat";
+import { getPeriodLabels } from "@/domain/format/scheduleText";
 import { getListSummary } from "@/domain/ledger";
 import {
   applySettingsEdit,
@@ -19,7 +20,6 @@ import {
   type TimingChoice,
 } from "@/domain/listChanges";
 import { getSettingsRange } from "@/domain/periods";
-import { getPeriodLabels } from "@/domain/scheduleText";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListEntries } from "@/hooks/useListEntries";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";

@@ -7,14 +7,14 @@ import { Cover } from "@/components/Cover";
 import { InverseCard } from "@/components/InverseCard";
 import { VStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
-import { formatDateRange } from "@/domain/dateFormat";
-import type { SpendingReport } from "@/domain/spendingReport";
+import { formatDateRange } from "@/domain/format/dateFormat";
+import { formatCount } from "@/domain/format/text";
+import type { SpendingReport } from "@/domain/reports/spendingReport";
 import {
   getListedPhotoRefs,
   getStorySentences,
   MAX_STORY_ENTRIES,
 } from "@/domain/story/storyContent";
-import { formatCount } from "@/domain/text";
 
 import type { ReportProps } from "../shared/useSpendingReport";
 

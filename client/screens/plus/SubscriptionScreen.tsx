@@ -14,8 +14,8 @@ import { showToast } from "@/components/Toast";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
-import { formatShortDate } from "@/domain/dateFormat";
 import { toIsoDate, type IsoDate } from "@/domain/dates";
+import { formatShortDate } from "@/domain/format/dateFormat";
 import { usePlus, type PlusState } from "@/hooks/usePlus";
 
 import { usePurchaseActions } from "./usePurchaseActions";

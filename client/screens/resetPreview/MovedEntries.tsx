@@ -6,11 +6,11 @@ import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { useToday } from "@/context/TodayContext";
-import { formatMediumDate } from "@/domain/dateFormat";
+import { formatMediumDate } from "@/domain/format/dateFormat";
+import { getPeriodLabels } from "@/domain/format/scheduleText";
+import { formatCount } from "@/domain/format/text";
 import type { ResetPreview } from "@/domain/resetPreview";
-import { getPeriodLabels } from "@/domain/scheduleText";
 import type { Entry } from "@/domain/schemas/entry";
-import { formatCount } from "@/domain/text";
 
 interface EntryGroupProps {
   entries: readonly Entry[];

@@ -7,7 +7,6 @@ import { HStack } from "@/components/Stack";
 import { RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
-import { formatDateRange } from "@/domain/dateFormat";
 import {
   countDays,
   getDayOffset,
@@ -16,6 +15,7 @@ import {
   listDates,
   type DateRange,
 } from "@/domain/dates";
+import { formatDateRange } from "@/domain/format/dateFormat";
 import type { ListSummary } from "@/domain/ledger";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -16,7 +16,7 @@ import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { GUIDES } from "@/content/catalog";
 import { searchGuides } from "@/content/guideSearch";
 import { TOPIC_LABELS, TOPICS, type Topic } from "@/content/topics";
-import { formatCount } from "@/domain/text";
+import { formatCount } from "@/domain/format/text";
 import { useContentProgress } from "@/hooks/useContentProgress";
 
 import { GUIDE_CARD_MARGIN, GuideCard } from "./GuideCard";

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Mascot } from "@/components/Mascot";
 import { Screen } from "@/components/Screen";
 import { useToday } from "@/context/TodayContext";
-import { formatShortDate } from "@/domain/dateFormat";
+import { formatShortDate } from "@/domain/format/dateFormat";
 import { getListStatus } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { EntryRow } from "@/components/EntryRow";
-import { getEntryDetails } from "@/domain/entryText";
+import { getEntryDetails } from "@/domain/format/entryText";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListJars } from "@/hooks/useListJars";

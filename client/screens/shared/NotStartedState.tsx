@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { Accent } from "@/components/Headline";
 import { useToday } from "@/context/TodayContext";
-import { formatShortDate } from "@/domain/dateFormat";
+import { formatShortDate } from "@/domain/format/dateFormat";
 import type { MoneyList } from "@/domain/schemas/list";
 
 /** The empty state of a report on a list whose start date is still ahead. */

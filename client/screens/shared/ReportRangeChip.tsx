@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { Chip } from "@/components/Chip";
 import { useDateRangePicker } from "@/components/useDateRangePicker";
 import { useOptionPicker } from "@/components/useOptionPicker";
-import { formatDateRange } from "@/domain/dateFormat";
+import { formatDateRange } from "@/domain/format/dateFormat";
 import {
   getPresetLabel,
   getRecordedRange,
   RANGE_PRESETS,
   resolveRange,
   type RangePreset,
-} from "@/domain/reportRange";
+} from "@/domain/reports/reportRange";
 
 import type { ReportState } from "./useSpendingReport";
 

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import type { ReportContext } from "@/domain/reportRange";
+import type { ReportContext } from "@/domain/reports/reportRange";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { selectListEntries } from "@/store/selectors";

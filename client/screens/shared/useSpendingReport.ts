@@ -1,8 +1,12 @@
 import { useMemo, useState } from "react";
 
-import { resolveRange, type RangeSelection, type ReportContext } from "@/domain/reportRange";
+import {
+  resolveRange,
+  type RangeSelection,
+  type ReportContext,
+} from "@/domain/reports/reportRange";
+import { getSpendingReport, type SpendingReport } from "@/domain/reports/spendingReport";
 import type { MoneyList } from "@/domain/schemas/list";
-import { getSpendingReport, type SpendingReport } from "@/domain/spendingReport";
 
 import { useReportContext } from "./useReportContext";
 

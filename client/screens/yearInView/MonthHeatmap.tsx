@@ -7,8 +7,8 @@ import { HStack } from "@/components/Stack";
 import { RADIUS } from "@/constants/layout";
 import { applyOpacity, type Theme } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
-import type { CalendarDay, MonthGrid } from "@/domain/calendar";
 import { DAYS_PER_WEEK, isInRange, type DateRange } from "@/domain/dates";
+import type { CalendarDay, MonthGrid } from "@/domain/reports/calendar";
 
 const CELL_SIZE = 10;
 const MAX_WEEK_COUNT = 6;

@@ -7,12 +7,12 @@ import { Touchable } from "@/components/Touchable";
 import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import type { MonthGrid } from "@/domain/calendar";
-import { formatCompactAmount } from "@/domain/compactAmount";
 import { getMonth } from "@/domain/dates";
-import { formatAmount } from "@/domain/moneyFormat";
-import { getRecordedRange, type ReportContext } from "@/domain/reportRange";
-import { formatMonthName } from "@/domain/yearOverview";
+import { formatCompactAmount } from "@/domain/format/compactAmount";
+import { formatAmount } from "@/domain/format/moneyFormat";
+import type { MonthGrid } from "@/domain/reports/calendar";
+import { getRecordedRange, type ReportContext } from "@/domain/reports/reportRange";
+import { formatMonthName } from "@/domain/reports/yearOverview";
 
 import { MonthHeatmap } from "./MonthHeatmap";
 

@@ -8,8 +8,8 @@ import { MascotRemark } from "@/components/MascotRemark";
 import { Screen } from "@/components/Screen";
 import { HStack } from "@/components/Stack";
 import { getYear, type IsoMonth } from "@/domain/dates";
-import { getRecordedRange } from "@/domain/reportRange";
-import { describePeakMonth, getYearOverview } from "@/domain/yearOverview";
+import { getRecordedRange } from "@/domain/reports/reportRange";
+import { describePeakMonth, getYearOverview } from "@/domain/reports/yearOverview";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { HeatmapLegend } from "./MonthHeatmap";

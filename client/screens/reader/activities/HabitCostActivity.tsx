@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
-import { getHabitCost, WEEKS_PER_YEAR } from "@/domain/activities";
+import { getHabitCost, WEEKS_PER_YEAR } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
 import { CoinRow } from "./CoinRow";

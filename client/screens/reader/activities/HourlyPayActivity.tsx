@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
-import { getHourlyPay } from "@/domain/activities";
 import { divideFloor, getFillRatio } from "@/domain/arithmetic";
+import { getHourlyPay } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
 import { ResultBar } from "./ResultBar";

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
-import { joinAmountParts, type AmountParts } from "@/domain/moneyFormat";
+import { joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
 
 export interface ActivityResult {
   figure: AmountParts;

@@ -6,8 +6,8 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { HStack, VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { useTheme } from "@/context/ThemeContext";
-import { rebalancePercents } from "@/domain/activities";
 import { getFillRatio, splitByPercents } from "@/domain/arithmetic";
+import { rebalancePercents } from "@/domain/learning/activities";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
 import { Row } from "@/components/Row";
-import { compareUnitPrices, type Pack } from "@/domain/activities";
-import { formatCount } from "@/domain/text";
+import { formatCount } from "@/domain/format/text";
+import { compareUnitPrices, type Pack } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
 import { AmountRow, QuantityRow } from "./StepperRow";

@@ -4,8 +4,8 @@ import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
-import type { UnitPriceComparison } from "@/domain/activities";
 import { getFillRatio } from "@/domain/arithmetic";
+import type { UnitPriceComparison } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
 import { ResultBar } from "./ResultBar";

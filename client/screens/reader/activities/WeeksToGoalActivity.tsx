@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { getWeeksToGoal } from "@/domain/activities";
-import { groupDigits } from "@/domain/moneyFormat";
+import { groupDigits } from "@/domain/format/moneyFormat";
+import { getWeeksToGoal } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
 import { CoinRow } from "./CoinRow";

@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { MAX_QUANTITY, validateQuantity } from "@/domain/activities";
-import { validateAmount } from "@/domain/amountValidation";
-import { scaleExamplePrice } from "@/domain/examplePrices";
+import { formatPlainAmount } from "@/domain/format/moneyFormat";
+import { validateAmount } from "@/domain/forms/amountValidation";
+import { MAX_QUANTITY, validateQuantity } from "@/domain/learning/activities";
+import { scaleExamplePrice } from "@/domain/learning/examplePrices";
 import { MAX_AMOUNT_MINOR } from "@/domain/limits";
-import { formatPlainAmount } from "@/domain/moneyFormat";
 
 import type { StepperRange } from "./Stepper";
 

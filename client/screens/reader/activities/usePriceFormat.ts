@@ -1,6 +1,6 @@
 import { useLocale } from "@/context/DeviceSettingsContext";
-import type { Rate } from "@/domain/activities";
-import { getAmountParts, joinAmountParts, type AmountParts } from "@/domain/moneyFormat";
+import { getAmountParts, joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
+import type { Rate } from "@/domain/learning/activities";
 
 interface PriceFormat {
   getPriceParts: (amountMinor: number) => AmountParts;
