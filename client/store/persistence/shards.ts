@@ -9,11 +9,9 @@ import type { VersionedData } from "./migrations";
 /** Records by shard name. A name is `entries/<listId>/<month>` or the name of another slice. */
 export type Shards = Map<string, readonly unknown[]>;
 
-const storedDataSchema = journalSchema
-  .omit({ preferences: true })
-  .extend({ settings: z.tuple([settingsSchema]) })
-  .strict();
-const partialDataSchema = storedDataSchema.partial();
+/** The shape of a backup's journal, so that one migration serves both. */
+const storedDataSchema = journalSchema.extend({ preferences: settingsSchema }).strict();
+const shardRecordsSchema = journalSchema.extend({ settings: z.tuple([settingsSchema]) }).partial();
 
 function getSliceName(shardName: string): string {
   return shardName.split("/", 1)[0];
@@ -41,13 +39,14 @@ export function mergeShards(shards: Shards): VersionedData {
     const sliceRecords = (data[getSliceName(shardName)] ??= []);
     for (const record of records) sliceRecords.push(record);
   }
-  return data;
+  const { settings, ...collections } = data;
+  return { ...collections, preferences: settings?.[0] };
 }
 
 /** Validates without copying, because `ShardStorage` detects unchanged records by reference. */
 export function parseState(data: VersionedData): RootState {
   if (!z.validate(storedDataSchema, data)) throw storedDataSchema.safeParse(data).error;
-  return buildState(data, data.settings[0]);
+  return buildState(data, data.preferences);
 }
 
 /** Throws unless a later load would accept `records`. */
