@@ -51,5 +51,5 @@ export function parseState(data: VersionedData): RootState {
 
 /** Throws unless a later load would accept `records`. */
 export function assertValidRecords(shardName: string, records: readonly unknown[]): void {
-  partialDataSchema.parse({ [getSliceName(shardName)]: records });
+  shardRecordsSchema.parse({ [getSliceName(shardName)]: records });
 }
