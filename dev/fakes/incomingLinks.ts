@@ -18,7 +18,7 @@ export function createFakeIncomingLinks(): FakeIncomingLinks {
     openUrl,
     subscribe(listener) {
       listeners.add(listener);
-      if (launchUrl !== null) void Promise.resolve(launchUrl).then(openUrl);
+      if (launchUrl !== null) openUrl(launchUrl);
       return () => listeners.delete(listener);
     },
   };

@@ -1,36 +1,69 @@
-import { addEventListener, getInitialURL } from "expo-linking";
-
 import { deviceIncomingLinks } from "./incomingLinks";
 
-const mockRemoveListener = jest.fn();
+let mockLatestUrl: string | null = null;
+const mockListeners = new Set<(event: { url: string }) => void>();
 
 jest.mock("expo-linking", () => ({
-  getInitialURL: jest.fn(),
-  addEventListener: jest.fn(() => ({ remove: mockRemoveListener })),
+  getLinkingURL: () => mockLatestUrl,
+  clearInitialURL() {
+    mockLatestUrl = null;
+  },
+  addEventListener(_eventName: string, listener: () => void) {
+    mockListeners.add(listener);
+    return { remove: () => mockListeners.delete(listener) };
+  },
 }));
 
-async function subscribeToLinks(launchUrl: string | null) {
-  jest.mocked(getInitialURL).mockResolvedValue(launchUrl);
+function openUrl(url: string) {
+  mockLatestUrl = url;
+  mockListeners.forEach((listener) => listener({ url }));
+}
+
+function subscribeToLinks() {
   const urls: string[] = [];
   const unsubscribe = deviceIncomingLinks.subscribe((url) => urls.push(url));
-  await jest.runAllTimersAsync();
   return { urls, unsubscribe };
 }
 
-it("delivers the launch URL and then later URLs", async () => {
-  const { urls } = await subscribeToLinks("tuckjar://add");
+afterEach(() => {
+  mockLatestUrl = null;
+  mockListeners.clear();
+});
 
-  jest.mocked(addEventListener).mock.lastCall?.[1]({ url: "tuckjar://quotes" });
+it("delivers the latest URL from before the subscription, and then later URLs", () => {
+  openUrl("tuckjar://widgets");
+  openUrl("tuckjar://add");
+
+  const { urls } = subscribeToLinks();
+  openUrl("tuckjar://quotes");
 
   expect(urls).toEqual(["tuckjar://add", "tuckjar://quotes"]);
 });
 
-it("delivers nothing for a launch without a URL", async () => {
-  expect((await subscribeToLinks(null)).urls).toEqual([]);
+it("delivers nothing for a launch without a URL", () => {
+  expect(subscribeToLinks().urls).toEqual([]);
 });
 
-it("removes the native listener", async () => {
-  (await subscribeToLinks(null)).unsubscribe();
+it("does not repeat the launch URL to the next subscription", () => {
+  openUrl("tuckjar://add");
+  subscribeToLinks().unsubscribe();
 
-  expect(mockRemoveListener).toHaveBeenCalledTimes(1);
+  expect(subscribeToLinks().urls).toEqual([]);
+});
+
+it("does not repeat a later URL to the next subscription", () => {
+  const { unsubscribe } = subscribeToLinks();
+  openUrl("tuckjar://add");
+  unsubscribe();
+
+  expect(subscribeToLinks().urls).toEqual([]);
+});
+
+it("delivers nothing after unsubscribing", () => {
+  const { urls, unsubscribe } = subscribeToLinks();
+
+  unsubscribe();
+  openUrl("tuckjar://add");
+
+  expect(urls).toEqual([]);
 });
