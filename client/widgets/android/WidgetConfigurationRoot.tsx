@@ -20,6 +20,7 @@ import { DeviceSettingsProvider } from "@/context/DeviceSettingsContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { ThemeProvider, useTheme } from "@/context/ThemeContext";
 import { DEFAULT_PREFERENCES } from "@/domain/schemas/settings";
+import { useBackButton } from "@/hooks/useBackButton";
 import type { Services } from "@/services";
 
 import type { ListSnapshot } from "../snapshotSchema";
@@ -44,6 +45,10 @@ function WidgetConfigurationScreen(props: WidgetConfigurationScreenProps): React
   const { lists, selectedListId, errorMessage, selectList, saveSelection } =
     useWidgetConfiguration(props);
   const screenStyle = [styles.screen, { backgroundColor: theme.background }];
+  const cancelConfiguration = (): void => props.setResult("cancel");
+
+  // Both activities share one JS runtime, so Back would otherwise go to the app's navigator.
+  useBackButton(cancelConfiguration);
 
   if (!lists || !(areFontsLoaded || fontError)) return <View style={screenStyle} />;
   return (
@@ -81,7 +86,7 @@ function WidgetConfigurationScreen(props: WidgetConfigurationScreenProps): React
           label={lists.length === 0 ? "Keep the widget" : "Show this list"}
           onPress={saveSelection}
         />
-        <Button label="Cancel" variant="text" onPress={() => props.setResult("cancel")} />
+        <Button label="Cancel" variant="text" onPress={cancelConfiguration} />
       </VStack>
     </SafeAreaView>
   );

@@ -1,6 +1,6 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
-import { AppRegistry } from "react-native";
+import { AppRegistry, DeviceEventEmitter, Platform } from "react-native";
 
 import { toLocalNoon } from "@/domain/dates";
 import { buildList, buildPurchase, LIST_ID, SECOND_LIST_ID } from "@test/builders";
@@ -211,6 +211,16 @@ describe("configuration screen", () => {
     expectText("Pocket money");
     expectNoText(/\d/);
   });
+
+  if (Platform.OS === "android") {
+    it("cancels on Back", async () => {
+      await (await createLauncher()).openConfiguration();
+
+      act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+      expect(AndroidWidget.finishWidgetConfiguration).toHaveBeenCalledWith(2, "cancel");
+    });
+  }
 
   it("stays open with a message if the binding cannot be written", async () => {
     const launcher = await createLauncher();
