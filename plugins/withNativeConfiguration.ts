@@ -1,5 +1,6 @@
 import {
   AndroidConfig,
+  withAndroidManifest,
   withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
@@ -30,6 +31,14 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/** The app is in English. Android would mirror its keypad and charts on an Arabic or Hebrew phone. */
+const withLeftToRightLayout: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$["android:supportsRtl"] = "false";
+    return modConfig;
+  });
+
 /** Copies the Android widgets' fonts into the iOS widget target, whose files Xcode bundles. */
 const withIosWidgetFonts: ConfigPlugin = (config) =>
   withDangerousMod(config, [
@@ -49,6 +58,6 @@ const withIosWidgetFonts: ConfigPlugin = (config) =>
 
 /** Must be first in app.json's `plugins`, because mods run in reverse order. */
 const withNativeConfiguration: ConfigPlugin = (config) =>
-  withIosWidgetFonts(withAsyncStorageSize(withoutPushEntitlement(config)));
+  withIosWidgetFonts(withLeftToRightLayout(withAsyncStorageSize(withoutPushEntitlement(config))));
 
 export default withNativeConfiguration;

@@ -33,6 +33,7 @@ const ANDROID_PERMISSIONS = [
 interface ExpoModule {
   packageName: string;
   modules?: { class: string }[];
+  appDelegateSubscribers?: string[];
   projects?: { sourceDir: string; modules: { classifier: string }[] }[];
 }
 
@@ -113,6 +114,8 @@ describe("Android project", () => {
 
   it("disables cloud backup", () => assert.match(manifest, /android:allowBackup="false"/));
 
+  it("disables right-to-left layout", () => assert.match(manifest, /android:supportsRtl="false"/));
+
   it("handles the tuckjar scheme", () => assert.match(manifest, /android:scheme="tuckjar"/));
 
   it("raises the AsyncStorage size limit", () => {
@@ -183,6 +186,17 @@ describe("iOS project", () => {
   it("has no background mode", () => assert.equal(infoPlist.UIBackgroundModes, undefined));
 
   it("does not share its document directory", () => assert.ok(!infoPlist.UIFileSharingEnabled));
+
+  it("autolinks the backup exclusion", () => {
+    const classNames = listExpoModules("apple").flatMap((module) => module.appDelegateSubscribers);
+    assert.ok(classNames.includes("BackupExclusionSubscriber"));
+  });
+
+  it("excludes the entitled app group from backups", () => {
+    const [appGroup] = ENTITLEMENTS["com.apple.security.application-groups"];
+    const source = readOutput("modules/backup-exclusion/ios/BackupExclusionSubscriber.swift");
+    assert.ok(source.includes(`"${appGroup}"`));
+  });
 
   it("handles the tuckjar scheme", () => {
     assert.match(JSON.stringify(infoPlist.CFBundleURLTypes), /"tuckjar"/);
