@@ -14,6 +14,8 @@ const SMALL_COVER_SIZE = 28;
 /** How far the + button's touch target extends past its circle, into the card's padding. */
 const BUTTON_INSET = 6;
 const MIN_TWO_LINE_NAME_HEIGHT = 140;
+/** Below this content width, the cover would truncate most list names. */
+const MIN_WIDTH_WITH_COVER = 126;
 
 function describeBalance({ list, balance, day }: BalanceContent): string {
   return [list.name, balance.spokenText, day.timeLeft, day.dailyAmount].filter(Boolean).join(", ");
@@ -37,6 +39,7 @@ function AddButton({ content: { list }, layout: { colors } }: BalanceWidgetProps
 
 function SmallBalanceWidget({ content, layout }: BalanceWidgetProps): ReactElement {
   const { list } = content;
+  const hasCover = layout.width >= MIN_WIDTH_WITH_COVER;
 
   return (
     <WidgetCard
@@ -46,16 +49,18 @@ function SmallBalanceWidget({ content, layout }: BalanceWidgetProps): ReactEleme
       style={{ justifyContent: "space-between" }}
     >
       <FlexWidget style={{ flexDirection: "row", alignItems: "center", flexGap: SPACING.sm }}>
-        <WidgetImage
-          imageName={list.imageName}
-          size={SMALL_COVER_SIZE}
-          borderRadius={SMALL_COVER_SIZE / 2}
-        />
+        {hasCover && (
+          <WidgetImage
+            imageName={list.imageName}
+            size={SMALL_COVER_SIZE}
+            borderRadius={SMALL_COVER_SIZE / 2}
+          />
+        )}
         <WidgetText
           face="sansStrong"
           text={list.name}
           color={layout.colors.textPrimary}
-          width={layout.width - SMALL_COVER_SIZE - SPACING.sm}
+          width={hasCover ? layout.width - SMALL_COVER_SIZE - SPACING.sm : layout.width}
           maxLines={layout.height < MIN_TWO_LINE_NAME_HEIGHT ? 1 : 2}
         />
       </FlexWidget>
