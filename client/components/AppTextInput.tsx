@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { isDarkTheme } from "@/constants/theme";
 import { getTextStyle, type TextVariant } from "@/constants/typography";
 import { useFontScale } from "@/context/DeviceSettingsContext";
@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.xs,
     outlineStyle: "solid",
     outlineWidth: 0,
   },

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ComponentPropsWithRef, PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
@@ -20,6 +20,8 @@ interface ChipProps {
   /** Shows a chevron, for a chip that opens a picker. */
   hasMenu?: boolean;
 }
+
+const MAX_SCALE = 1.7;
 
 export function Chip({
   label,
@@ -51,12 +53,13 @@ export function Chip({
           variant="captionStrong"
           color={contentColor}
           numberOfLines={1}
+          maxScale={MAX_SCALE}
           style={styles.label}
         >
           {label}
         </AppText>
         {suffix !== undefined && (
-          <AppText variant="captionStrong" color={contentColor}>
+          <AppText variant="captionStrong" color={contentColor} maxScale={MAX_SCALE}>
             {suffix}
           </AppText>
         )}
@@ -67,7 +70,9 @@ export function Chip({
 }
 
 /** A horizontally scrolling row that extends to the screen's edges. */
-export function ChipScroller({ children }: PropsWithChildren): ReactElement {
+export function ChipScroller(
+  props: Pick<ComponentPropsWithRef<typeof ScrollView>, "children" | "ref" | "onLayout">,
+): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -75,9 +80,8 @@ export function ChipScroller({ children }: PropsWithChildren): ReactElement {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

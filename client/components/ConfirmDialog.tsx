@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useOverlay } from "@/context/OverlayContext";
 import { useTheme } from "@/context/ThemeContext";
 
@@ -11,6 +11,7 @@ import { AppText } from "./AppText";
 import { Backdrop } from "./Backdrop";
 import { Button } from "./Button";
 import { Headline } from "./Headline";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface ConfirmOptions {
   title: string;
@@ -20,6 +21,8 @@ interface ConfirmOptions {
   cancelLabel?: string | null;
   isDestructive?: boolean;
 }
+
+const DIALOG_PADDING = 24;
 
 function ConfirmDialog({
   title,
@@ -32,6 +35,7 @@ function ConfirmDialog({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const cancel = (): void => onClose(false);
+  useAnnouncement(title);
 
   return (
     <View style={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}>
@@ -42,13 +46,13 @@ function ConfirmDialog({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={cancel}
-        style={[styles.dialog, { backgroundColor: theme.surface }]}
+        style={[styles.dialog, { backgroundColor: theme.surface, borderColor: theme.border }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Headline variant="subheadline">{title}</Headline>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? "destructive" : "primary"}
@@ -57,7 +61,7 @@ function ConfirmDialog({
           {cancelLabel !== null && (
             <Button label={cancelLabel} variant="secondary" onPress={cancel} />
           )}
-        </ScrollView>
+        </View>
       </Animated.View>
     </View>
   );
@@ -75,8 +79,13 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: "center", paddingHorizontal: SCREEN_MARGIN + SPACING.xs },
-  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.sm, padding: SCREEN_MARGIN + SPACING.xs },
-  message: { marginBottom: SPACING.md },
+  container: { flex: 1, justifyContent: "center", paddingHorizontal: SCREEN_MARGIN },
+  dialog: {
+    flexShrink: 1,
+    paddingVertical: DIALOG_PADDING,
+    borderRadius: RADIUS.sheet,
+    borderWidth: BORDER_WIDTH,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: DIALOG_PADDING },
+  buttons: { gap: SPACING.sm, paddingHorizontal: DIALOG_PADDING, paddingTop: SPACING.xl },
 });

@@ -30,7 +30,9 @@ export const Cover = memo(function Cover({
 }: CoverProps): ReactElement {
   const frameStyle =
     shape === "square" ? { height, width: height, borderRadius: RADIUS.cover } : { height };
-  if (source.coverType === "photo") return <Photo photoRef={source.coverRef} style={frameStyle} />;
+  // A restore replaces `source`, and can write a file that was missing.
+  if (source.coverType === "photo")
+    return <Photo photoRef={source.coverRef} reloadKey={source} style={frameStyle} />;
 
   const { gradientName, draw } = getCover(source.coverRef);
   return (

@@ -1,5 +1,5 @@
-import { memo, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { memo, useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, type ScrollView } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
@@ -24,6 +24,9 @@ interface CoverOptionProps {
 }
 
 export const COVER_OPTION_SIZE = 58;
+/** The distance between the left edges of two adjacent options. */
+const OPTION_STRIDE = COVER_OPTION_SIZE + 10;
+const VISIBLE_PRECEDING_OPTION_COUNT = 2;
 const COVER_SOURCES = COVER_NAMES.map((coverRef) => ({ coverRef }));
 
 export function CoverOption({
@@ -52,8 +55,16 @@ export const CoverPicker = memo(function CoverPicker({
   onChange,
   leading,
 }: CoverPickerProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToSelection(): void {
+    const selectedIndex = COVER_SOURCES.findIndex(({ coverRef }) => coverRef === value);
+    const firstVisibleIndex = Math.max(selectedIndex - VISIBLE_PRECEDING_OPTION_COUNT, 0);
+    scrollRef.current?.scrollTo({ x: firstVisibleIndex * OPTION_STRIDE, animated: false });
+  }
+
   return (
-    <ChipScroller>
+    <ChipScroller ref={scrollRef} onLayout={scrollToSelection}>
       {leading}
       {COVER_SOURCES.map((source) => (
         <CoverOption

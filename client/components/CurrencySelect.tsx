@@ -4,10 +4,13 @@ import { CURRENCY_CODES, getCurrency } from "@/domain/currencies";
 
 import { Chip } from "./Chip";
 import { Select } from "./Select";
+import { showToast } from "./Toast";
 
 interface CurrencySelectProps {
   value: string;
   onChange: (currency: string) => void;
+  /** Makes the currency read-only. A press shows this text. */
+  fixedMessage?: string;
 }
 
 const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({
@@ -18,7 +21,18 @@ const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({
 export const CurrencySelect = memo(function CurrencySelect({
   value,
   onChange,
+  fixedMessage,
 }: CurrencySelectProps): ReactElement {
+  if (fixedMessage !== undefined) {
+    return (
+      <Chip
+        label={value}
+        accessibilityLabel={`Currency, ${value}, fixed`}
+        icon="lock"
+        onPress={() => showToast({ tone: "info", message: fixedMessage })}
+      />
+    );
+  }
   return (
     <Select
       title="Currency"

@@ -9,11 +9,8 @@ import { formatEntryAmount, getEntryTitle } from "@/domain/format/entryText";
 import { formatCount } from "@/domain/format/text";
 import { PARTS, type Entry, type Part } from "@/domain/schemas/entry";
 
-import { AppText } from "./AppText";
+import { AmountRow } from "./AmountRow";
 import { Icon, IconBadge, type IconName } from "./Icon";
-import { VStack } from "./Stack";
-import { Touchable } from "./Touchable";
-import { useIsCompact } from "./useIsCompact";
 
 interface EntryRowProps {
   entry: Entry;
@@ -47,72 +44,37 @@ function getBadge(entry: Entry, theme: Theme): { name: IconName; color: string }
 
 export function EntryRow({ entry, currency, details, onPress }: EntryRowProps): ReactElement {
   const theme = useTheme();
-  const isCompact = useIsCompact();
-  const title = getEntryTitle(entry);
-  const amountText = formatEntryAmount(entry, currency, useLocale());
+  const locale = useLocale();
   const photoCount = entry.photoRefs.length;
-  const photoLabel = photoCount > 0 && formatCount(photoCount, "photo");
-  const amount = amountText !== "" && (
-    <AppText variant="title" color={entry.type === "topup" ? "success" : "textPrimary"}>
-      {amountText}
-    </AppText>
-  );
 
-  const content = (
-    <>
-      <View>
-        <IconBadge {...getBadge(entry, theme)} />
-        {photoCount > 0 && (
-          <View
-            style={[
-              styles.photoMark,
-              { backgroundColor: theme.accent, borderColor: theme.surface },
-            ]}
-          >
-            <Icon name="camera" size={10} color="onAccent" />
-          </View>
-        )}
-      </View>
-      <VStack fill>
-        <AppText variant="bodyStrong" numberOfLines={onPress ? 2 : undefined}>
-          {title}
-        </AppText>
-        {details !== "" && (
-          <AppText variant="caption" color="textSecondary">
-            {details}
-          </AppText>
-        )}
-        {isCompact && amount}
-      </VStack>
-      {!isCompact && amount}
-    </>
-  );
-
-  if (!onPress)
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
   return (
-    <Touchable
-      aria-label={[title, details, amountText, photoLabel].filter(Boolean).join(", ")}
+    <AmountRow
+      title={getEntryTitle(entry)}
+      details={details}
+      amountText={formatEntryAmount(entry, currency, locale)}
+      amountColor={entry.type === "topup" ? "success" : "textPrimary"}
+      accessibilitySuffix={photoCount > 0 ? formatCount(photoCount, "photo") : undefined}
       onPress={onPress}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
+      badge={
+        <View>
+          <IconBadge {...getBadge(entry, theme)} />
+          {photoCount > 0 && (
+            <View
+              style={[
+                styles.photoMark,
+                { backgroundColor: theme.accent, borderColor: theme.surface },
+              ]}
+            >
+              <Icon name="camera" size={10} color="onAccent" />
+            </View>
+          )}
+        </View>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
   photoMark: {
     position: "absolute",
     right: -6,

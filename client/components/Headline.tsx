@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { Text } from "react-native";
+import { Text, useWindowDimensions } from "react-native";
 
 import type { ColorToken } from "@/constants/theme";
 import { FONT_FAMILIES } from "@/constants/typography";
@@ -7,9 +7,12 @@ import { useTheme } from "@/context/ThemeContext";
 
 import { AppText, type AppTextProps } from "./AppText";
 
+const MIN_FULL_SIZE_WIDTH = 360;
+
 /** The serif sentence that opens a screen. It contains one `Accent`. */
 export function Headline(props: AppTextProps): ReactElement {
-  return <AppText variant="headline" role="heading" {...props} />;
+  const variant = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH ? "subheadline" : "headline";
+  return <AppText variant={variant} role="heading" {...props} />;
 }
 
 /** An italic span that inherits its size from the surrounding text. */

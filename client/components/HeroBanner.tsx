@@ -13,7 +13,7 @@ interface HeroBannerProps {
   height: number;
   /** A button in the top right corner. */
   action?: ReactNode;
-  /** The mascot or a drawing. It stands on the curved bottom edge. */
+  /** The mascot or a drawing. It is aligned with the curved bottom edge. */
   children: ReactNode;
 }
 

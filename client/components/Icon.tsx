@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { applyOpacity, type ColorToken } from "@/constants/theme";
+import { useFontScale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -14,9 +15,13 @@ interface IconProps {
   color?: ColorToken;
 }
 
+const MAX_ICON_SCALE = 1.3;
+
+/** Scales with the user's text size, up to `MAX_ICON_SCALE`. */
 export function Icon({ name, size = 20, color = "textPrimary" }: IconProps): ReactElement {
   const theme = useTheme();
-  return <Feather name={name} size={size} color={theme[color]} aria-hidden />;
+  const scale = Math.min(useFontScale(), MAX_ICON_SCALE);
+  return <Feather name={name} size={size * scale} color={theme[color]} aria-hidden />;
 }
 
 /** An icon on a disc tinted with the icon's own `#RRGGBB` color. */

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
@@ -11,6 +12,7 @@ import { AppText } from "./AppText";
 import { playLightHaptic } from "./haptics";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 interface KeypadProps {
   currency: string;
@@ -22,14 +24,17 @@ const ACCESSIBILITY_LABELS: Partial<Record<KeypadKey, string>> = {
   ".": "Decimal point",
   backspace: "Delete digit",
 };
-const SHORT_WINDOW_HEIGHT = 760;
 const KEY_INSET = 3;
 
-export const Keypad = memo(function Keypad({ currency, onChangeText }: KeypadProps): ReactElement {
+/** Hidden while the system keyboard is open. */
+export const Keypad = memo(function Keypad({
+  currency,
+  onChangeText,
+}: KeypadProps): ReactElement | null {
   const theme = useTheme();
   const { decimalSeparator } = useLocale();
-  const keyHeight =
-    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? MIN_TOUCH_SIZE : BUTTON_HEIGHT;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const rowHeight = useIsShortWindow() ? MIN_TOUCH_SIZE : BUTTON_HEIGHT + 2 * KEY_INSET;
   const hasFraction = getCurrency(currency).fractionDigits > 0;
 
   function handlePress(key: KeypadKey): void {
@@ -37,6 +42,7 @@ export const Keypad = memo(function Keypad({ currency, onChangeText }: KeypadPro
     onChangeText((text) => applyKeypadKey(text, key, currency));
   }
 
+  if (isKeyboardVisible) return null;
   return (
     <View style={styles.keypad}>
       {KEYPAD_KEYS.map((key) => (
@@ -46,15 +52,17 @@ export const Keypad = memo(function Keypad({ currency, onChangeText }: KeypadPro
               aria-label={ACCESSIBILITY_LABELS[key] ?? key}
               onPress={() => handlePress(key)}
               onLongPress={key === "backspace" ? () => onChangeText(() => "") : undefined}
-              style={[styles.key, { height: keyHeight, backgroundColor: theme.surface }]}
+              style={[styles.touchTarget, { height: rowHeight }]}
             >
-              {key === "backspace" ? (
-                <Icon name="delete" size={22} />
-              ) : (
-                <AppText variant="subheadline" maxScale={1.2}>
-                  {key === "." ? decimalSeparator : key}
-                </AppText>
-              )}
+              <View style={[styles.key, { backgroundColor: theme.surface }]}>
+                {key === "backspace" ? (
+                  <Icon name="delete" size={22} />
+                ) : (
+                  <AppText variant="subheadline" maxScale={1.1}>
+                    {key === "." ? decimalSeparator : key}
+                  </AppText>
+                )}
+              </View>
             </Touchable>
           )}
         </View>
@@ -65,6 +73,7 @@ export const Keypad = memo(function Keypad({ currency, onChangeText }: KeypadPro
 
 const styles = StyleSheet.create({
   keypad: { flexDirection: "row", flexWrap: "wrap", margin: -KEY_INSET },
-  cell: { width: "33.33%", padding: KEY_INSET },
-  key: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.cover },
+  cell: { width: "33.33%" },
+  touchTarget: { padding: KEY_INSET },
+  key: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.cover },
 });

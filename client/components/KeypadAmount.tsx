@@ -8,6 +8,7 @@ import { getKeypadAmountParts } from "@/domain/forms/keypadInput";
 
 import { AmountPartsText } from "./AmountText";
 import { useAnnouncement } from "./useAnnouncement";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 interface KeypadAmountProps {
   text: string;
@@ -19,11 +20,12 @@ interface KeypadAmountProps {
 /** Displays the amount typed on a `Keypad`, centered in the screen's free space. */
 export function KeypadAmount({ text, currency, children }: KeypadAmountProps): ReactElement {
   const parts = getKeypadAmountParts(text, currency, useLocale());
+  const variant = useIsShortWindow() ? "hero" : "display";
   useAnnouncement(text === "" ? null : joinAmountParts(parts));
 
   return (
     <View style={styles.container}>
-      <AmountPartsText parts={parts} align="center" />
+      <AmountPartsText parts={parts} variant={variant} align="center" />
       {children}
     </View>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "./AppText";
 import { ProgressBar } from "./ProgressBar";
 import { HStack, VStack } from "./Stack";
+import { useIsCompact } from "./useIsCompact";
 
 interface LabeledBarProps {
   label: string;
@@ -12,10 +14,14 @@ interface LabeledBarProps {
 }
 
 export function LabeledBar({ label, value, fillRatio, color }: LabeledBarProps): ReactElement {
+  const isCompact = useIsCompact();
+
   return (
     <VStack gap="xs" accessible>
       <HStack wrap gap="xs" justify="space-between" align="baseline">
-        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="bodyStrong" style={isCompact && styles.fullWidth}>
+          {label}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {value}
         </AppText>
@@ -24,3 +30,5 @@ export function LabeledBar({ label, value, fillRatio, color }: LabeledBarProps):
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: "100%" } });

@@ -4,17 +4,21 @@ import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Mascot } from "./Mascot";
 import { HStack, VStack } from "./Stack";
+import { useIsCompact } from "./useIsCompact";
 
 /** A short remark from the mascot, in a tinted card. */
 export function MascotRemark({ children }: PropsWithChildren): ReactElement {
+  const isCompact = useIsCompact();
+  const Stack = isCompact ? VStack : HStack;
+
   return (
     <Card isTinted>
-      <HStack gap="md">
+      <Stack gap="md">
         <Mascot size={52} hasCoinAbove />
-        <VStack fill>
+        <VStack fill={!isCompact}>
           <AppText>{children}</AppText>
         </VStack>
-      </HStack>
+      </Stack>
     </Card>
   );
 }

@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ColorToken } from "@/constants/theme";
+import { getTextStyle } from "@/constants/typography";
+import { useFontScale } from "@/context/DeviceSettingsContext";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { HStack } from "./Stack";
+import { HStack, VStack } from "./Stack";
 import { useAnnouncement } from "./useAnnouncement";
 
 export type NoticeTone = "info" | "success" | "warning" | "error";
@@ -27,12 +29,15 @@ interface NoticeProps {
 export function Notice({ tone, message }: NoticeProps): ReactElement | null {
   const { icon, color } = APPEARANCE_BY_TONE[tone];
   const isAlert = tone === "error" || tone === "warning";
+  const { lineHeight } = getTextStyle("caption", useFontScale());
   useAnnouncement(isAlert && message ? message : null);
 
   if (!message) return null;
   return (
-    <HStack gap="sm" style={styles.notice}>
-      <Icon name={icon} size={16} color={color} />
+    <HStack gap="sm" align="flex-start" style={styles.notice}>
+      <VStack justify="center" style={{ height: lineHeight }}>
+        <Icon name={icon} size={16} color={color} />
+      </VStack>
       <AppText
         role={isAlert ? "alert" : undefined}
         variant={tone === "info" ? "caption" : "captionStrong"}

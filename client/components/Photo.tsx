@@ -12,6 +12,8 @@ interface PhotoProps {
   contentFit?: "cover" | "contain";
   /** Shown if the file is missing or cannot be decoded. */
   placeholder?: ReactNode;
+  /** The file is looked up again whenever this value changes. */
+  reloadKey?: unknown;
   style: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +22,7 @@ export function Photo({
   photoRef,
   contentFit = "cover",
   placeholder = <Icon name="image" color="textSecondary" />,
+  reloadKey,
   style,
 }: PhotoProps): ReactElement {
   const theme = useTheme();
@@ -37,7 +40,7 @@ export function Photo({
     return () => {
       isCurrent = false;
     };
-  }, [photoStore, photoRef]);
+  }, [photoStore, photoRef, reloadKey]);
 
   return (
     <View

@@ -7,6 +7,7 @@ import { AppTextInput } from "./AppTextInput";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { useIsCompact } from "./useIsCompact";
 
 interface SearchFieldProps {
   placeholder: string;
@@ -15,13 +16,15 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
+  const isCompact = useIsCompact();
+
   return (
     <Card isPadded={false} style={styles.field}>
       <Icon name="search" size={18} color="textSecondary" />
       <AppTextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isCompact ? "Search" : placeholder}
         value={value}
         onChangeText={onChangeText}
         enterKeyHint="search"

@@ -14,6 +14,10 @@ interface SegmentedControlProps<T> {
   onChange: (value: T) => void;
 }
 
+// Text size limits that keep three labels, and four, on one line.
+const MAX_SCALE = 1.7;
+const DENSE_MAX_SCALE = 1.35;
+
 export function SegmentedControl<T extends string | number>({
   accessibilityLabel,
   options,
@@ -45,6 +49,7 @@ export function SegmentedControl<T extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? "onInverse" : "textSecondary"}
                 align="center"
+                maxScale={options.length > 3 ? DENSE_MAX_SCALE : MAX_SCALE}
               >
                 {option.label}
               </AppText>

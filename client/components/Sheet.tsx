@@ -4,12 +4,13 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
 import { Backdrop } from "./Backdrop";
 import { Headline } from "./Headline";
 import { IconButton } from "./IconButton";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface SheetProps {
   title: string;
@@ -22,6 +23,7 @@ interface SheetProps {
 export function Sheet({ title, onDismiss, children, footer }: SheetProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
 
   return (
     <KeyboardAvoidingView
@@ -37,7 +39,11 @@ export function Sheet({ title, onDismiss, children, footer }: SheetProps): React
         onAccessibilityEscape={onDismiss}
         style={[
           styles.sheet,
-          { backgroundColor: theme.background, paddingBottom: Math.max(insets.bottom, SPACING.md) },
+          {
+            backgroundColor: theme.background,
+            borderColor: theme.border,
+            paddingBottom: Math.max(insets.bottom, SPACING.md),
+          },
         ]}
       >
         <View style={styles.header}>
@@ -61,7 +67,15 @@ export function Sheet({ title, onDismiss, children, footer }: SheetProps): React
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  // The border separates a dark sheet from the scrim. Its sides lie outside the window.
+  sheet: {
+    flexShrink: 1,
+    marginHorizontal: -BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    marginBottom: -BORDER_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
@@ -72,13 +73,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library's `avoidKeyboard` has no effect on Android.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
+      bottomOffset={Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
     />
   );
 }

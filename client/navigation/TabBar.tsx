@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
+import { BORDER_WIDTH, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
 import type { TabParamList } from "./routes";
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", paddingHorizontal: SPACING.xs, borderTopWidth: BORDER_WIDTH },
-  tab: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: "center", gap: 2, paddingTop: 10 },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 10 },
   label: { letterSpacing: 0.2 },
   indicator: { width: 4, height: 4, borderRadius: RADIUS.pill },
 });

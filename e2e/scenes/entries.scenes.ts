@@ -1,4 +1,4 @@
-import { LIST_ID } from "@test/builders";
+import { buildId, LIST_ID } from "@test/builders";
 
 import { ARCHIVED_LIST_ID } from "../../dev/samples/edgeCaseJournal";
 import { defineScene } from "../support/scenes";
@@ -17,6 +17,14 @@ defineScene("entry-transfer-too-large", { sample: "Typical" }, (app) =>
 );
 defineScene("entry-edit", { sample: "Typical" }, (app) =>
   app.press(/^Pocket money,/, /^Dog walking/),
+);
+defineScene("entry-overspent-save-failed", { sample: "Typical" }, async (app) => {
+  await app.setOption("Storage", "writes fail");
+  await app.press(ADD_ENTRY, "3", "0", "Save purchase");
+  await app.page.getByRole("status").waitFor();
+});
+defineScene("entry-deleted", { sample: "Typical" }, (app) =>
+  app.navigate("EntryEditor", { listId: LIST_ID, entryId: buildId(99_999) }),
 );
 defineScene("entry-archived-list", { sample: "Edge cases" }, (app) =>
   app.navigate("EntryEditor", { listId: ARCHIVED_LIST_ID }),

@@ -24,6 +24,10 @@ defineScene("list-detail-breakdown", { sample: "Typical" }, (app) =>
   app.press(/^Pocket money,/, "How it adds up"),
 );
 
+defineScene("list-editor-new", { journal: {} }, (app) => app.press("Create a list"));
+defineScene("list-editor-long", { sample: "Edge cases" }, (app) =>
+  app.navigate("ListEditor", { listId: LIST_ID }),
+);
 defineScene("list-editor-split-error", { journal: {} }, async (app) => {
   await app.press("Create a list");
   await app.fillField("Allowance", "20");

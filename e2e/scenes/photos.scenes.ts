@@ -44,13 +44,15 @@ definePhotoScene("photo-list", {});
 definePhotoScene("photo-cover-picker", {}, (app) =>
   app.navigate("ListEditor", { listId: LIST_ID }),
 );
-definePhotoScene("photo-entry", {}, (app) => app.press(/^Bubble tea/));
 definePhotoScene("photo-new-entry", {}, (app) =>
   app.press("Add entry", "4", "Add a photo", "Use the camera", "Take photo"),
 );
 definePhotoScene("photo-source", {}, (app) => app.press(/^Bubble tea/, "Add a photo"));
 definePhotoScene("photo-viewer", {}, (app) => app.press(/^Bubble tea/, "View photo 2"));
 definePhotoScene("photo-missing", {}, (app) => app.press(/^Notebook/, "View photo 1"));
+definePhotoScene("photo-plus-locked", { Plus: "free" }, (app) =>
+  app.press("Add entry", "Add a photo"),
+);
 definePhotoScene("photo-plus-ended", { Plus: "ended" }, (app) =>
   app.press(/^Bubble tea/, "Add a photo"),
 );

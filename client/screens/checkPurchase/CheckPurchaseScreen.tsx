@@ -8,6 +8,8 @@ import { KeypadAmount } from "@/components/KeypadAmount";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useAnnouncement } from "@/components/useAnnouncement";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
+import type { TextVariant } from "@/constants/typography";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { validateAmount } from "@/domain/forms/amountValidation";
 import { checkPurchase } from "@/domain/ledger";
@@ -25,9 +27,11 @@ import { ActiveListGate } from "../shared/ActiveListGate";
 function ResultHeadline({
   remainingMinor,
   currency,
+  variant,
 }: {
   remainingMinor: number;
   currency: string;
+  variant: TextVariant;
 }): ReactElement {
   const balance = useMoneyFormat(currency).formatBalance(remainingMinor);
   const [prefix, suffix] =
@@ -35,7 +39,7 @@ function ResultHeadline({
   useAnnouncement(prefix + balance + suffix);
 
   return (
-    <Headline>
+    <Headline variant={variant}>
       {prefix}
       <Accent color={remainingMinor < 0 ? "error" : "accent"}>{balance}</Accent>
       {suffix}
@@ -47,6 +51,8 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
   const summary = useListSummary(list);
   const { isActive: hasPlus } = usePlus();
+  const isShortWindow = useIsShortWindow();
+  const headlineVariant = isShortWindow ? "title" : "headline";
   const [amountText, setAmountText] = useState("");
   const { amountMinor, errorMessage } = validateAmount(
     amountText || "0",
@@ -62,6 +68,19 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
       StackActions.replace("EntryEditor", { listId: list.id, preset: { amountMinor } }),
     );
   }
+
+  // In a short window these follow the card, which must stay in view while typing.
+  const notices = (
+    <>
+      {amountMinor > 0 && result.remainingMinor < 0 && (
+        <Notice
+          tone="warning"
+          message={`That’s more than you have left.${carriesOver ? " The rest would come out of your next allowance." : ""}`}
+        />
+      )}
+      {hasPlus && <DueBillsNotice summary={{ ...summary, ...result }} currency={list.currency} />}
+    </>
+  );
 
   return (
     <Screen
@@ -80,27 +99,26 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
       }
     >
       {amountMinor > 0 ? (
-        <ResultHeadline remainingMinor={result.remainingMinor} currency={list.currency} />
+        <ResultHeadline
+          remainingMinor={result.remainingMinor}
+          currency={list.currency}
+          variant={headlineVariant}
+        />
       ) : (
-        <Headline>
+        <Headline variant={headlineVariant}>
           How much <Accent>is it</Accent>?
         </Headline>
       )}
       <KeypadAmount text={amountText} currency={list.currency}>
         <Notice tone="error" message={errorMessage} />
-        {amountMinor > 0 && result.remainingMinor < 0 && (
-          <Notice
-            tone="warning"
-            message={`That’s more than you have left.${carriesOver ? " The rest would come out of your next allowance." : ""}`}
-          />
-        )}
-        {hasPlus && <DueBillsNotice summary={{ ...summary, ...result }} currency={list.currency} />}
+        {!isShortWindow && notices}
       </KeypadAmount>
       <DailyAmountCard
         list={list}
         summary={summary}
         dailyAmountAfterMinor={result.dailyAmountMinor}
       />
+      {isShortWindow && notices}
     </Screen>
   );
 }

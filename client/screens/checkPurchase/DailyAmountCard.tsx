@@ -6,6 +6,7 @@ import { Icon } from "@/components/Icon";
 import { InverseCard } from "@/components/InverseCard";
 import { ProgressBar } from "@/components/ProgressBar";
 import { HStack, VStack } from "@/components/Stack";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { applyOpacity } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
@@ -26,16 +27,23 @@ interface DailyFigureProps {
 
 function DailyFigure({ label, amountMinor, currency, align }: DailyFigureProps): ReactElement {
   const { formatBalance } = useMoneyFormat(currency);
+  const variant = useIsShortWindow() ? "subheadline" : "hero";
 
   return (
-    <VStack fill accessible role="group" aria-label={`${label}, ${formatBalance(amountMinor)}`}>
+    <VStack
+      fill
+      justify="space-between"
+      accessible
+      role="group"
+      aria-label={`${label}, ${formatBalance(amountMinor)}`}
+    >
       <AppText variant="label" color="onInverseSecondary" align={align} maxScale={1.1}>
         {label}
       </AppText>
       <BalanceText
         amountMinor={amountMinor}
         currency={currency}
-        variant="hero"
+        variant={variant}
         align={align}
         isOnInverse
       />
@@ -92,14 +100,16 @@ export function DailyAmountCard({
   return (
     <InverseCard>
       <VStack gap="sm">
-        <HStack gap="sm">
+        <HStack gap="sm" align="stretch">
           <DailyFigure
             label="A day now"
             amountMinor={summary.dailyAmountMinor}
             currency={list.currency}
             align="left"
           />
-          <Icon name="arrow-right" color="onInverseSecondary" />
+          <VStack justify="center">
+            <Icon name="arrow-right" color="onInverseSecondary" />
+          </VStack>
           <DailyFigure
             label="A day after"
             amountMinor={dailyAmountAfterMinor}

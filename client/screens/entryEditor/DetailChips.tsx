@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 
 import { Chip, ChipGroup } from "@/components/Chip";
 import { useConfirm } from "@/components/ConfirmDialog";
+import { DateChip } from "@/components/DateChip";
 import { Notice } from "@/components/Notice";
 import { VStack } from "@/components/Stack";
-import { useDatePicker } from "@/components/useDatePicker";
 import { getLaterDate, type IsoDate } from "@/domain/dates";
-import { formatRelativeDate, formatShortDate } from "@/domain/format/dateFormat";
+import { formatShortDate } from "@/domain/format/dateFormat";
 import { isPurchaseOrTopUp } from "@/domain/forms/entryDraft";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
@@ -15,9 +15,8 @@ import { PARTS } from "@/domain/schemas/entry";
 import { JarChip } from "./JarChip";
 import type { EntryForm } from "./useEntryForm";
 
-function DateChip({ form }: { form: EntryForm }): ReactElement {
+function EntryDateChip({ form }: { form: EntryForm }): ReactElement {
   const navigation = useNavigation();
-  const pickDate = useDatePicker();
   const confirm = useConfirm();
   const { list, baseEntry, draft, updateDraft, today } = form;
 
@@ -30,24 +29,16 @@ function DateChip({ form }: { form: EntryForm }): ReactElement {
     if (isConfirmed) navigation.navigate("ResetPreview", { editedList: { ...list, startDate } });
   }
 
-  async function handlePress(): Promise<void> {
-    const date = await pickDate({
-      title: "When was it?",
-      value: draft.date,
-      maximumDate: getLaterDate(today, baseEntry.date),
-    });
-    if (!date) return;
+  async function handleChange(date: IsoDate): Promise<void> {
     updateDraft({ date });
     if (date < list.startDate && list.settingsHistory.length === 0) await offerEarlierStart(date);
   }
 
-  const label = formatRelativeDate(draft.date, today);
   return (
-    <Chip
-      icon="calendar"
-      label={label}
-      accessibilityLabel={`Date, ${label}`}
-      onPress={handlePress}
+    <DateChip
+      value={draft.date}
+      maximumDate={getLaterDate(today, baseEntry.date)}
+      onChange={handleChange}
     />
   );
 }
@@ -71,14 +62,8 @@ export function DetailChips({ form }: { form: EntryForm }): ReactElement {
           ))}
         </ChipGroup>
       )}
-      {draft.type === "transfer" && (
-        <ChipGroup>
-          <JarChip form={form} field="fromJarId" />
-          <JarChip form={form} field="toJarId" />
-        </ChipGroup>
-      )}
       <ChipGroup>
-        <DateChip form={form} />
+        <EntryDateChip form={form} />
         {isAssignable && list.jarPlan !== "none" && (
           <JarChip form={form} field={draft.type === "purchase" ? "purchaseJarId" : "topUpJarId"} />
         )}

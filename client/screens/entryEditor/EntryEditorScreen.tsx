@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactElement } from "react";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Keypad } from "@/components/Keypad";
 import { Screen } from "@/components/Screen";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { getKindLabel } from "@/domain/format/entryText";
 import type { EntryPreset } from "@/domain/forms/entryDraft";
 import type { Entry } from "@/domain/schemas/entry";
@@ -18,6 +18,7 @@ import { EntryAmount } from "./EntryAmount";
 import { EntryTypeControl } from "./EntryTypeControl";
 import { NoteField } from "./NoteField";
 import { RecentPurchaseChips } from "./RecentPurchaseChips";
+import { TransferJars } from "./TransferJars";
 import { useEntryForm } from "./useEntryForm";
 import { ActiveListGate } from "../shared/ActiveListGate";
 
@@ -30,7 +31,7 @@ interface EntryEditorProps {
 function EntryEditor({ list, savedEntry, preset }: EntryEditorProps): ReactElement {
   const form = useEntryForm(list, savedEntry, preset);
   const { draft, updateDraft, baseEntry, isNew } = form;
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isShortWindow = useIsShortWindow();
   const hasAmount = draft.type !== "note";
   const updateAmountText = useCallback(
     (updateText: (text: string) => string) =>
@@ -42,7 +43,7 @@ function EntryEditor({ list, savedEntry, preset }: EntryEditorProps): ReactEleme
     <Screen
       title={list.name}
       kind="editor"
-      gap="sm"
+      gap={isShortWindow ? "xs" : "sm"}
       headerActions={
         !isNew && (
           <IconButton
@@ -54,9 +55,7 @@ function EntryEditor({ list, savedEntry, preset }: EntryEditorProps): ReactEleme
       }
       footer={
         <>
-          {hasAmount && !isKeyboardVisible && (
-            <Keypad currency={list.currency} onChangeText={updateAmountText} />
-          )}
+          {hasAmount && <Keypad currency={list.currency} onChangeText={updateAmountText} />}
           <Button
             label={`Save ${getKindLabel({ ...baseEntry, type: draft.type }).toLowerCase()}`}
             isBusy={form.isSaving}
@@ -70,6 +69,7 @@ function EntryEditor({ list, savedEntry, preset }: EntryEditorProps): ReactEleme
       {isNew && draft.type === "purchase" && baseEntry.amountMinor === 0 && (
         <RecentPurchaseChips form={form} />
       )}
+      {draft.type === "transfer" && <TransferJars form={form} />}
       <NoteField form={form} />
       <DetailChips form={form} />
     </Screen>

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppTextInput } from "@/components/AppTextInput";
-import { Card } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
-import { Icon } from "@/components/Icon";
+import { NoteInput } from "@/components/NoteInput";
 import { Notice } from "@/components/Notice";
 import { SPACING } from "@/constants/layout";
 import { isPurchaseOrTopUp } from "@/domain/forms/entryDraft";
@@ -34,19 +32,15 @@ export function NoteField({ form }: { form: EntryForm }): ReactElement {
           Something to <Accent>remember</Accent>?
         </Headline>
       )}
-      <Card isPadded={false} style={styles.field}>
-        {!isNoteEntry && <Icon name="edit-3" size={17} color="textSecondary" />}
-        <AppTextInput
-          aria-label="Note"
-          placeholder={PLACEHOLDERS[draft.type]}
-          multiline={isNoteEntry}
-          submitBehavior="blurAndSubmit"
-          value={draft.note}
-          onChangeText={(note) => updateDraft({ note })}
-          style={isNoteEntry && styles.multiline}
-        />
-        {allowsPhotos && <AddPhotoButton photoRefs={draft.photoRefs} onChange={setPhotoRefs} />}
-      </Card>
+      <NoteInput
+        placeholder={PLACEHOLDERS[draft.type]}
+        multiline={isNoteEntry}
+        value={draft.note}
+        onChangeText={(note) => updateDraft({ note })}
+        trailing={
+          allowsPhotos && <AddPhotoButton photoRefs={draft.photoRefs} onChange={setPhotoRefs} />
+        }
+      />
       <Notice tone="error" message={isSubmitted || draft.note !== "" ? errors.note : null} />
       {hasPhotos && allowsPhotos && (
         <EntryThumbnails photoRefs={draft.photoRefs} onChange={setPhotoRefs} />
@@ -58,20 +52,4 @@ export function NoteField({ form }: { form: EntryForm }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  headline: { marginVertical: SPACING.md },
-  field: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-  },
-  multiline: {
-    minHeight: 140,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.lg,
-    paddingRight: SPACING.md,
-    textAlignVertical: "top",
-  },
-});
+const styles = StyleSheet.create({ headline: { marginVertical: SPACING.md } });

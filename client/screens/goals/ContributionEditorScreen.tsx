@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement } from "react";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
@@ -30,7 +29,6 @@ function ContributionEditor({
   const [savedContribution] = useState(() => contributions.find(({ id }) => id === contributionId));
   const form = useContributionForm(goal, savedContribution, type);
   const { draft, updateDraft } = form;
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const updateAmountText = useCallback(
     (updateText: (text: string) => string) =>
       updateDraft(({ amountText }) => ({ amountText: updateText(amountText) })),
@@ -53,9 +51,7 @@ function ContributionEditor({
       }
       footer={
         <>
-          {!isKeyboardVisible && (
-            <Keypad currency={goal.currency} onChangeText={updateAmountText} />
-          )}
+          <Keypad currency={goal.currency} onChangeText={updateAmountText} />
           <Button
             label={savedContribution ? "Save changes" : SUBMIT_LABELS[draft.type]}
             isBusy={form.isSaving}

@@ -2,18 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { AppTextInput } from "@/components/AppTextInput";
-import { Card } from "@/components/Card";
-import { Chip } from "@/components/Chip";
-import { Icon } from "@/components/Icon";
+import { DateChip } from "@/components/DateChip";
 import { KeypadAmount } from "@/components/KeypadAmount";
+import { NoteInput } from "@/components/NoteInput";
 import { Notice } from "@/components/Notice";
 import { HStack } from "@/components/Stack";
-import { useDatePicker } from "@/components/useDatePicker";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
 import { getLaterDate } from "@/domain/dates";
-import { formatRelativeDate } from "@/domain/format/dateFormat";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ContributionForm } from "./useContributionForm";
@@ -40,50 +36,27 @@ function AmountMessage({ form }: { form: ContributionForm }): ReactElement | nul
   );
 }
 
-function DateChip({ form: { draft, updateDraft } }: { form: ContributionForm }): ReactElement {
-  const today = useToday();
-  const pickDate = useDatePicker();
-  const label = formatRelativeDate(draft.date, today);
-
-  async function handlePress(): Promise<void> {
-    const date = await pickDate({
-      title: "When was it?",
-      value: draft.date,
-      maximumDate: getLaterDate(today, draft.date),
-    });
-    if (date) updateDraft({ date });
-  }
-
-  return (
-    <Chip
-      icon="calendar"
-      label={label}
-      accessibilityLabel={`Date, ${label}`}
-      onPress={handlePress}
-    />
-  );
-}
-
 export function ContributionFields({ form }: { form: ContributionForm }): ReactElement {
   const { goal, draft, updateDraft, errors } = form;
+  const today = useToday();
 
   return (
     <>
       <KeypadAmount text={draft.amountText} currency={goal.currency}>
         <AmountMessage form={form} />
       </KeypadAmount>
-      <Card isPadded={false} style={styles.noteField}>
-        <Icon name="edit-3" size={17} color="textSecondary" />
-        <AppTextInput
-          aria-label="Note"
-          placeholder={draft.type === "deposit" ? "Where’s it from?" : "What’s it for?"}
-          value={draft.note}
-          onChangeText={(note) => updateDraft({ note })}
-        />
-      </Card>
+      <NoteInput
+        placeholder={draft.type === "deposit" ? "Where’s it from?" : "What’s it for?"}
+        value={draft.note}
+        onChangeText={(note) => updateDraft({ note })}
+      />
       <Notice tone="error" message={errors.note} />
       <HStack wrap justify="space-between" style={styles.dateLine}>
-        <DateChip form={form} />
+        <DateChip
+          value={draft.date}
+          maximumDate={getLaterDate(today, draft.date)}
+          onChange={(date) => updateDraft({ date })}
+        />
         <Notice tone="info" message="Your lists stay the same." />
       </HStack>
       <Notice tone="error" message={errors.date} />
@@ -91,12 +64,4 @@ export function ContributionFields({ form }: { form: ContributionForm }): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  noteField: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
-  dateLine: { columnGap: SPACING.sm },
-});
+const styles = StyleSheet.create({ dateLine: { columnGap: SPACING.sm } });

@@ -3,13 +3,10 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AmountRow } from "@/components/AmountRow";
 import { Card } from "@/components/Card";
 import { IconBadge } from "@/components/Icon";
 import { MascotRemark } from "@/components/MascotRemark";
-import { VStack } from "@/components/Stack";
-import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
@@ -40,35 +37,19 @@ function ContributionRow({
 }): ReactElement {
   const navigation = useNavigation();
   const theme = useTheme();
-  const isCompact = useIsCompact();
+  const today = useToday();
+  const { formatAmount } = useMoneyFormat(currency);
   const { label, icon, color } = amountMinor < 0 ? WITHDRAWAL_APPEARANCE : DEPOSIT_APPEARANCE;
-  const title = note || label;
-  const dateText = formatRelativeDate(date, useToday());
-  const amountText = useMoneyFormat(currency).formatAmount(amountMinor, { showPlusSign: true });
-  const amount = (
-    <AppText variant="title" color={color}>
-      {amountText}
-    </AppText>
-  );
 
   return (
-    <Touchable
-      aria-label={`${title}, ${dateText}, ${amountText}`}
+    <AmountRow
+      badge={<IconBadge name={icon} color={theme[color]} />}
+      title={note || label}
+      details={formatRelativeDate(date, today)}
+      amountText={formatAmount(amountMinor, { showPlusSign: true })}
+      amountColor={color}
       onPress={() => navigation.navigate("ContributionEditor", { goalId, contributionId: id })}
-      style={styles.row}
-    >
-      <IconBadge name={icon} color={theme[color]} />
-      <VStack fill>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {dateText}
-        </AppText>
-        {isCompact && amount}
-      </VStack>
-      {!isCompact && amount}
-    </Touchable>
+    />
   );
 }
 
@@ -104,13 +85,6 @@ export function ContributionList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   header: { paddingBottom: SPACING.md },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
   joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -2,14 +2,12 @@ import { useCallback, type ReactElement } from "react";
 
 import { AmountInput } from "@/components/AmountInput";
 import { RowGroup } from "@/components/Card";
-import { Chip } from "@/components/Chip";
 import { CoverPicker } from "@/components/CoverPicker";
 import { CurrencySelect } from "@/components/CurrencySelect";
 import { Field, TextField } from "@/components/Field";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
-import { showToast } from "@/components/Toast";
 import { useDatePicker } from "@/components/useDatePicker";
 import { useToday } from "@/context/TodayContext";
 import { addDays } from "@/domain/dates";
@@ -19,9 +17,7 @@ import type { GoalForm } from "./useGoalForm";
 
 const SUGGESTED_DAY_COUNT = 56;
 
-function explainFixedCurrency(): void {
-  showToast({ tone: "info", message: "A goal keeps its currency once you’ve added money." });
-}
+const FIXED_CURRENCY_MESSAGE = "A goal keeps its currency once you’ve added money.";
 
 export function GoalFields({ form }: { form: GoalForm }): ReactElement {
   const { draft, updateDraft, errors, isSubmitted, isCurrencyFixed } = form;
@@ -50,16 +46,11 @@ export function GoalFields({ form }: { form: GoalForm }): ReactElement {
             value={draft.targetText}
             onChangeText={(targetText) => updateDraft({ targetText })}
           />
-          {isCurrencyFixed ? (
-            <Chip
-              label={draft.currency}
-              accessibilityLabel={`Currency, ${draft.currency}, fixed`}
-              icon="lock"
-              onPress={explainFixedCurrency}
-            />
-          ) : (
-            <CurrencySelect value={draft.currency} onChange={setCurrency} />
-          )}
+          <CurrencySelect
+            value={draft.currency}
+            onChange={setCurrency}
+            fixedMessage={isCurrencyFixed ? FIXED_CURRENCY_MESSAGE : undefined}
+          />
         </Field>
       </RowGroup>
     </>

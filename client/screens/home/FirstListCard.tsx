@@ -62,8 +62,8 @@ export function FirstListCard({
         )}
       </Touchable>
       {isActive && (
-        <HStack wrap gap="sm" justify="space-between">
-          <AppText variant="caption" color="onInverseSecondary">
+        <HStack wrap gap="xs" justify="flex-end">
+          <AppText variant="caption" color="onInverseSecondary" style={styles.details}>
             {detailLines.join("\n")}
           </AppText>
           <HStack gap="sm" style={styles.actions}>
@@ -71,7 +71,7 @@ export function FirstListCard({
               label="Can I buy it?"
               variant="onInverse"
               size="small"
-              style={styles.actions}
+              style={styles.checkButton}
               onPress={() => navigation.navigate("CheckPurchase", { listId: list.id })}
             />
             <IconButton
@@ -90,5 +90,7 @@ export function FirstListCard({
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs, marginBottom: SPACING.xs },
   startDate: { marginTop: SPACING.md },
+  details: { flexGrow: 1 },
+  checkButton: { flexShrink: 1, paddingHorizontal: 14 },
   actions: { flexShrink: 1 },
 });

@@ -1,29 +1,31 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { HeroBanner } from "@/components/HeroBanner";
 import { IconButton } from "@/components/IconButton";
 import { Mascot } from "@/components/Mascot";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 
 import { DroppingCoin } from "./DroppingCoin";
 
+const SHORT_LAYOUT = { bannerHeight: 92, mascotSize: 96 };
 const REGULAR_LAYOUT = { bannerHeight: 136, mascotSize: 132 };
 const TALL_LAYOUT = { bannerHeight: 260, mascotSize: 200 };
-const MIN_TALL_WINDOW_HEIGHT = 660;
 
 export function HomeBanner({
   fillRatio,
-  isTall,
+  isEmpty,
 }: {
   fillRatio: number;
-  isTall?: boolean;
+  /** True when there are no lists. */
+  isEmpty?: boolean;
 }): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { height } = useWindowDimensions();
-  const { bannerHeight, mascotSize } =
-    isTall && height >= MIN_TALL_WINDOW_HEIGHT ? TALL_LAYOUT : REGULAR_LAYOUT;
+  const [fullLayout, reducedLayout] = isEmpty
+    ? [TALL_LAYOUT, REGULAR_LAYOUT]
+    : [REGULAR_LAYOUT, SHORT_LAYOUT];
+  const { bannerHeight, mascotSize } = useIsShortWindow() ? reducedLayout : fullLayout;
 
   return (
     <HeroBanner
@@ -37,7 +39,7 @@ export function HomeBanner({
         />
       }
     >
-      {!isTall && <DroppingCoin mascotSize={mascotSize} isFocused={isFocused} />}
+      {!isEmpty && <DroppingCoin mascotSize={mascotSize} isFocused={isFocused} />}
       <Mascot size={mascotSize} fillRatio={fillRatio} isBreathing={isFocused} />
     </HeroBanner>
   );

@@ -4,7 +4,8 @@ import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { formatLongDate, formatShortDate } from "@/domain/format/dateFormat";
+import { getDayOffset, type IsoDate } from "@/domain/dates";
+import { formatLongDate } from "@/domain/format/dateFormat";
 import { formatUpcomingDate, getPeriodLabels } from "@/domain/format/scheduleText";
 import type { ListSummary } from "@/domain/ledger";
 import { getNextResetDate } from "@/domain/periods";
@@ -16,6 +17,11 @@ interface HomeHeadlineProps {
   summary: ListSummary;
 }
 
+function formatDaysUntil(date: IsoDate, today: IsoDate): string {
+  const dayCount = getDayOffset(today, date);
+  return dayCount === 1 ? "tomorrow" : `in ${dayCount} days`;
+}
+
 function SummarySentence({ list, summary }: HomeHeadlineProps): ReactElement {
   const today = useToday();
   const { formatBalance } = useMoneyFormat(list.currency);
@@ -25,14 +31,14 @@ function SummarySentence({ list, summary }: HomeHeadlineProps): ReactElement {
   if (summary.status === "notStarted") {
     return (
       <Headline>
-        Your list starts on <Accent>{formatShortDate(list.startDate, today)}</Accent>.
+        Your list starts <Accent>{formatDaysUntil(list.startDate, today)}</Accent>.
       </Headline>
     );
   }
   if (summary.remainingMinor < 0) {
     return (
       <Headline>
-        You’re {remaining} {getPeriodLabels(summary.settings.interval).current}. It happens.
+        You’re {remaining} {getPeriodLabels(summary.settings.interval).current}. It&nbsp;happens.
       </Headline>
     );
   }

@@ -27,13 +27,13 @@ interface HomeLayoutProps {
 
 function EmptyHome({ onCreateList, children }: HomeLayoutProps): ReactElement {
   return (
-    <ScreenBody hasTabBar banner={<HomeBanner fillRatio={0} isTall />}>
+    <ScreenBody hasTabBar banner={<HomeBanner fillRatio={0} isEmpty />}>
       <VStack gap="sm">
         <Headline align="center">
           An empty jar is <Accent>a good start</Accent>.
         </Headline>
         <AppText color="textSecondary" align="center">
-          Add what you get and when,{"\n"}and see what’s left for each day.
+          Add what you get and when you get it, and see what’s left to spend each day.
         </AppText>
       </VStack>
       <Button label="Create a list" icon="plus" onPress={onCreateList} />

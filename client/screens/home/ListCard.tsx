@@ -26,7 +26,7 @@ export const ListCard = memo(function ListCard({ list }: { list: MoneyList }): R
   const isActive = summary.status === "active";
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isCompact && styles.sideBySide]}>
       <Touchable
         aria-label={accessibilityLabel}
         onPress={openDetail}
@@ -41,7 +41,7 @@ export const ListCard = memo(function ListCard({ list }: { list: MoneyList }): R
             {isActive && <AppText variant="title">{formatBalance(summary.remainingMinor)}</AppText>}
           </HStack>
           <AppText variant="caption" color="textSecondary">
-            {detailLines.join(" · ")}
+            {detailLines.map((line) => line.replaceAll(" ", "\u00A0")).join("\u00A0· ")}
           </AppText>
         </VStack>
       </Touchable>
@@ -58,7 +58,7 @@ export const ListCard = memo(function ListCard({ list }: { list: MoneyList }): R
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
+  card: { flexDirection: "row", padding: SPACING.md },
   summary: { flex: 1, gap: SPACING.md },
   sideBySide: { flexDirection: "row", alignItems: "center" },
   titleLine: { columnGap: SPACING.sm },

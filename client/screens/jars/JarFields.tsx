@@ -29,7 +29,7 @@ export function JarFields({
   const inputStyle = [styles.input, { backgroundColor: theme.background }];
 
   function describeBalance(): string {
-    if (!preview) return "Will have …";
+    if (!preview) return `Gets ${percents[jarIndex]}% each time`;
     const balanceMinor = preview.balances[preview.jars[jarIndex].id];
     return balanceMinor < 0
       ? `Will be ${formatBalance(balanceMinor)}`

@@ -5,6 +5,8 @@ import { BalanceText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { HStack, VStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
+import { getTextStyle } from "@/constants/typography";
+import { useFontScale } from "@/context/DeviceSettingsContext";
 import type { JarSummary } from "@/domain/jarSummary";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
@@ -21,6 +23,8 @@ export function JarGrid({
 }): ReactElement {
   const { formatBalance } = useMoneyFormat(currency);
   const figureHeight = jars.length > COLUMN_COUNT ? 84 : 108;
+  // A fixed height keeps the names aligned when one amount shrinks to fit.
+  const amountHeight = getTextStyle("subheadline", useFontScale()).lineHeight;
 
   return (
     <HStack wrap align="flex-start" justify="center" style={styles.grid}>
@@ -35,7 +39,7 @@ export function JarGrid({
           style={styles.cell}
         >
           <JarFigure order={order} fillRatio={fillRatio} height={figureHeight} />
-          <VStack justify="center" style={styles.amount}>
+          <VStack justify="center" style={[styles.amount, { height: amountHeight }]}>
             <BalanceText
               amountMinor={balanceMinor}
               currency={currency}
@@ -55,6 +59,5 @@ export function JarGrid({
 const styles = StyleSheet.create({
   grid: { rowGap: SPACING.md, marginTop: SPACING.sm },
   cell: { width: "33.33%", paddingHorizontal: SPACING.xs },
-  // Keeps the names aligned when one amount shrinks to fit.
-  amount: { alignSelf: "stretch", minHeight: SPACING.xxl },
+  amount: { alignSelf: "stretch" },
 });

@@ -28,7 +28,7 @@ function CarryOverOffer({ form }: { form: JarPlanForm }): ReactElement {
   return (
     <RowGroup>
       <ToggleRow
-        label="Turn on carry-over"
+        label="Keep what’s left over"
         description={
           draft.enablesCarryOver
             ? `Your jars will keep what’s left in them.${balanceText}`
@@ -41,7 +41,7 @@ function CarryOverOffer({ form }: { form: JarPlanForm }): ReactElement {
   );
 }
 
-/** Stands in the footer, so that the sum check stays visible above the keyboard. */
+/** Rendered in the footer, so that the sum check stays visible above the keyboard. */
 function ValidationNotice({ form }: { form: JarPlanForm }): ReactElement {
   if (form.percentError) return <Notice tone="error" message={form.percentError} />;
   if (!form.canSave) return <Notice tone="info" message="Check the jar names to save." />;
@@ -68,7 +68,7 @@ function JarPlanEditor({ list, plan }: { list: MoneyList; plan: ActiveJarPlan })
       }
     >
       <Headline>
-        How will you <Accent>share it out</Accent>?
+        How will you <Accent>share it</Accent>?
       </Headline>
       <PlanControl value={form.draft.plan} onChange={form.selectPlan} />
       {(!list.carryOver || form.draft.enablesCarryOver) && <CarryOverOffer form={form} />}

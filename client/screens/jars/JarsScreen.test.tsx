@@ -73,7 +73,7 @@ it("stores the closing transfers to the chosen jar", async () => {
 it("enables carry-over together with a plan", async () => {
   const app = await openJars({ jarPlan: "none", carryOver: false });
 
-  await press(/^Three jars/, /^Turn on carry-over/, "Save jars");
+  await press(/^Three jars/, /^Keep what’s left over/, "Save jars");
 
   expect((await app.readJournal()).lists).toMatchObject([{ jarPlan: "three", carryOver: true }]);
 });

@@ -37,7 +37,7 @@ function JarActions({ list }: { list: MoneyList }): ReactElement {
       {!list.carryOver && (
         <Notice
           tone="info"
-          message="Carry-over is off, so your jars start fresh with each allowance."
+          message="This list doesn’t keep what’s left over, so your jars start fresh with each allowance."
         />
       )}
     </>
@@ -66,7 +66,7 @@ function JarOverview({ list, plan }: { list: MoneyList; plan: ActiveJarPlan }): 
     >
       <Headline>
         {summary.remainingMinor < 0 ? "You’re" : "The same"}{" "}
-        <Accent>{formatBalance(summary.remainingMinor)}</Accent>, in {jars.length}&nbsp;jars.
+        <Accent>{formatBalance(summary.remainingMinor)}</Accent>, in&nbsp;{jars.length}&nbsp;jars.
       </Headline>
       {!list.archived && <PlanControl value={plan} onChange={editPlan} />}
       <JarGrid jars={jars} currency={list.currency} />

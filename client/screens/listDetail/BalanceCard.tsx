@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
+import { useIsCompact } from "@/components/useIsCompact";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
@@ -40,6 +41,7 @@ function getCaption(
 
 function PeriodBalance({ list, browser }: BalanceCardProps): ReactElement {
   const { openOverlay } = useOverlay();
+  const isCompact = useIsCompact();
   const moneyFormat = useMoneyFormat(list.currency);
   const { period, showPrevious, showNext } = browser;
   const range = formatDateRange(period, useToday());
@@ -53,7 +55,12 @@ function PeriodBalance({ list, browser }: BalanceCardProps): ReactElement {
   return (
     <>
       <HStack style={styles.periodRow}>
-        <AppText variant="label" color="onInverseSecondary" style={styles.periodLabel}>
+        <AppText
+          variant="label"
+          color="onInverseSecondary"
+          maxScale={1.3}
+          style={styles.periodLabel}
+        >
           {period.remainingMinor < 0 ? range : `Left · ${range}`}
         </AppText>
         <IconButton
@@ -72,8 +79,12 @@ function PeriodBalance({ list, browser }: BalanceCardProps): ReactElement {
         />
       </HStack>
       <BalanceText amountMinor={period.remainingMinor} currency={list.currency} isOnInverse />
-      <HStack wrap justify="space-between" style={styles.captionRow}>
-        <AppText variant="caption" color="onInverseSecondary">
+      <HStack wrap={isCompact} justify="space-between" style={styles.captionRow}>
+        <AppText
+          variant="caption"
+          color="onInverseSecondary"
+          style={isCompact ? styles.stackedCaption : styles.inlineCaption}
+        >
           {getCaption(browser, moneyFormat)}
         </AppText>
         <Touchable onPress={showBreakdown} style={styles.link}>
@@ -123,7 +134,9 @@ const styles = StyleSheet.create({
   card: { borderRadius: 0, paddingVertical: SPACING.sm },
   periodRow: { marginRight: -SPACING.md, marginBottom: -SPACING.sm, zIndex: 1 },
   periodLabel: { flex: 1 },
-  captionRow: { columnGap: SPACING.md, marginTop: -SPACING.sm },
+  captionRow: { columnGap: SPACING.sm, marginTop: -SPACING.sm },
+  inlineCaption: { flex: 1, paddingVertical: SPACING.sm },
+  stackedCaption: { width: "100%", marginTop: SPACING.sm },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   linkText: { textDecorationLine: "underline" },
   startDate: { gap: SPACING.sm, paddingVertical: SPACING.lg },

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card, Divider } from "@/components/Card";
@@ -27,8 +28,10 @@ function BreakdownLine({
   isTotal?: boolean;
 }): ReactElement {
   return (
-    <HStack wrap gap="sm" justify="space-between" accessible>
-      <AppText variant={isTotal ? "bodyStrong" : "body"}>{label}</AppText>
+    <HStack wrap gap="sm" justify="flex-end" accessible>
+      <AppText variant={isTotal ? "bodyStrong" : "body"} style={styles.label}>
+        {label}
+      </AppText>
       <AppText variant={isTotal ? "headline" : "title"}>{value}</AppText>
     </HStack>
   );
@@ -68,3 +71,5 @@ export function BreakdownSheet({ period, currency, onDismiss }: BreakdownSheetPr
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1 } });

@@ -36,7 +36,7 @@ function ActionButton({
       >
         <Icon name={icon} size={22} color={isPrimary ? "onAccent" : "textPrimary"} />
       </View>
-      <AppText variant="captionStrong" align="center" maxScale={1.4}>
+      <AppText variant="captionStrong" align="center" maxScale={1.3}>
         {label}
       </AppText>
     </SpringPressable>

@@ -24,7 +24,7 @@ function describeUnassigned(
 ): string {
   const sources = [
     period.openingMinor !== 0 && getPeriodLabels(period.settings.interval).previous,
-    unassignedMinor !== period.openingMinor && "entries with no part",
+    unassignedMinor !== period.openingMinor && "other entries",
   ];
   return `${unassignedMinor > 0 ? "Plus" : "Minus"} ${formatAmount(Math.abs(unassignedMinor))} from ${sources.filter(Boolean).join(" and ")}.`;
 }

@@ -2,20 +2,14 @@ import { useCallback, type ReactElement } from "react";
 
 import { AmountInput } from "@/components/AmountInput";
 import { RowGroup } from "@/components/Card";
-import { Chip } from "@/components/Chip";
 import { CurrencySelect } from "@/components/CurrencySelect";
 import { Field, TextField } from "@/components/Field";
-import { showToast } from "@/components/Toast";
 
 import type { ListForm } from "./useListForm";
 import { ListCoverPicker } from "../photos/ListCoverPicker";
 
-function explainFixedCurrency(): void {
-  showToast({
-    tone: "info",
-    message: "A list keeps its currency once it’s in use. Start another list for a different one.",
-  });
-}
+const FIXED_CURRENCY_MESSAGE =
+  "A list keeps its currency once it’s in use. Start another list for a different one.";
 
 export function BasicFields({ form }: { form: ListForm }): ReactElement {
   const { draft, updateDraft, errors, isSubmitted, isCurrencyFixed } = form;
@@ -47,16 +41,11 @@ export function BasicFields({ form }: { form: ListForm }): ReactElement {
             value={draft.allowanceText}
             onChangeText={(allowanceText) => updateDraft({ allowanceText })}
           />
-          {isCurrencyFixed ? (
-            <Chip
-              label={draft.currency}
-              accessibilityLabel={`Currency, ${draft.currency}, fixed`}
-              icon="lock"
-              onPress={explainFixedCurrency}
-            />
-          ) : (
-            <CurrencySelect value={draft.currency} onChange={setCurrency} />
-          )}
+          <CurrencySelect
+            value={draft.currency}
+            onChange={setCurrency}
+            fixedMessage={isCurrencyFixed ? FIXED_CURRENCY_MESSAGE : undefined}
+          />
         </Field>
       </RowGroup>
     </>

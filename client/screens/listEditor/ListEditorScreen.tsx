@@ -6,6 +6,8 @@ import { Accent, Headline } from "@/components/Headline";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
+import { SectionLabel } from "@/components/SectionLabel";
+import { VStack } from "@/components/Stack";
 import type { ListErrors } from "@/domain/forms/listDraft";
 import type { MoneyList } from "@/domain/schemas/list";
 import type { RootStackScreenProps } from "@/navigation/routes";
@@ -19,8 +21,9 @@ import { useListForm, type ListForm } from "./useListForm";
 import { ListGate } from "../shared/ListGate";
 import { useListActions } from "../shared/useListActions";
 
-const FIELD_NAMES: Record<keyof ListErrors, string> = {
-  split: "the split",
+type FieldKey = Exclude<keyof ListErrors, "split">;
+
+const FIELD_NAMES: Record<FieldKey, string> = {
   name: "the name",
   allowance: "the allowance",
   customDays: "the number of days",
@@ -28,12 +31,23 @@ const FIELD_NAMES: Record<keyof ListErrors, string> = {
   coverageNote: "what it has to cover",
 };
 
-/** Names the field that blocks saving, because its own message can be scrolled out of view. */
-function getSaveHint({ errors, isSubmitted }: ListForm): string | null {
-  const field = (Object.keys(FIELD_NAMES) as (keyof ListErrors)[]).find((name) => errors[name]);
-  return field && (isSubmitted || field === "split")
-    ? `Check ${FIELD_NAMES[field]} to save.`
-    : null;
+/** Shows in the footer what blocks saving, because a field can be scrolled out of view. */
+function ValidationNotice({
+  form: { errors, isSubmitted },
+}: {
+  form: ListForm;
+}): ReactElement | null {
+  const field = (Object.keys(FIELD_NAMES) as FieldKey[]).find((key) => errors[key]);
+
+  if (errors.split)
+    return (
+      <VStack gap="xs">
+        <SectionLabel>Check the split</SectionLabel>
+        <Notice tone="error" message={errors.split} />
+      </VStack>
+    );
+  if (!field || !isSubmitted) return null;
+  return <Notice tone="info" message={`Check ${FIELD_NAMES[field]} to save.`} />;
 }
 
 function RemovalActions({ list }: { list: MoneyList }): ReactElement {
@@ -56,7 +70,7 @@ function ListEditor({ list }: { list?: MoneyList }): ReactElement {
       kind="editor"
       footer={
         <>
-          <Notice tone="info" message={getSaveHint(form)} />
+          <ValidationNotice form={form} />
           <Button
             label="Save list"
             disabled={form.errors.split !== null}

@@ -53,7 +53,7 @@ export function OptionFields({ form }: { form: ListForm }): ReactElement {
         )}
         <TextField
           label="It has to cover"
-          placeholder="Bus, lunch, phone credit…"
+          placeholder="Bus, lunch, phone…"
           value={draft.coverageNote}
           onChangeText={(coverageNote) => updateDraft({ coverageNote })}
           errorMessage={errors.coverageNote}

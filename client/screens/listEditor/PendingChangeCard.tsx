@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Chip, ChipGroup } from "@/components/Chip";
 import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
 import { useToday } from "@/context/TodayContext";
@@ -59,11 +59,13 @@ export function PendingChangeCard({
       {changesSettings(list, edit, today) && (
         <Notice tone="warning" message="Saving what you changed below cancels this." />
       )}
-      <Button
-        label="Cancel this change"
-        size="small"
-        onPress={() => saveList(cancelPendingChange(list, today))}
-      />
+      <ChipGroup>
+        <Chip
+          icon="x"
+          label="Cancel this change"
+          onPress={() => saveList(cancelPendingChange(list, today))}
+        />
+      </ChipGroup>
     </Card>
   );
 }

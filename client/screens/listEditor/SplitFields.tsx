@@ -105,7 +105,7 @@ export function SplitFields({ form }: { form: ListForm }): ReactElement {
           />
         </View>
       </HStack>
-      <Card>
+      <Card style={errors.split !== null && { borderColor: theme.error }}>
         <SplitBar values={split.amounts} />
         <View style={[styles.parts, !isStacked && styles.sideBySide]}>
           {PARTS.map((part, partIndex) => (
@@ -121,12 +121,8 @@ export function SplitFields({ form }: { form: ListForm }): ReactElement {
             </View>
           ))}
         </View>
-        {errors.split ? (
-          <Notice tone="error" message={errors.split} />
-        ) : (
-          allowanceMinor > 0 && (
-            <Notice tone="success" message={`That adds up to ${formatAmount(allowanceMinor)}.`} />
-          )
+        {!errors.split && allowanceMinor > 0 && (
+          <Notice tone="success" message={`That adds up to ${formatAmount(allowanceMinor)}.`} />
         )}
       </Card>
     </>
@@ -137,7 +133,7 @@ const styles = StyleSheet.create({
   modeControl: { minWidth: 170, maxWidth: "100%" },
   parts: { gap: SPACING.sm },
   sideBySide: { flexDirection: "row" },
-  part: { paddingTop: SPACING.sm, paddingLeft: 10, borderRadius: RADIUS.cover },
+  part: { paddingTop: SPACING.sm, paddingLeft: SPACING.sm, borderRadius: RADIUS.cover },
   equalWidth: { flex: 1 },
   unit: { marginRight: SPACING.sm },
   amount: { marginBottom: SPACING.sm },

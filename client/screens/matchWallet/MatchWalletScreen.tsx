@@ -8,6 +8,7 @@ import { KeypadAmount } from "@/components/KeypadAmount";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
 import type { RootStackScreenProps } from "@/navigation/routes";
@@ -27,6 +28,7 @@ function describeDifference(
 
 function MatchWallet({ list }: { list: MoneyList }): ReactElement {
   const form = useWalletForm(list);
+  const isShortWindow = useIsShortWindow();
   const moneyFormat = useMoneyFormat(list.currency);
 
   return (
@@ -45,7 +47,7 @@ function MatchWallet({ list }: { list: MoneyList }): ReactElement {
         </>
       }
     >
-      <Headline>
+      <Headline variant={isShortWindow ? "title" : "headline"}>
         How much do you <Accent>really</Accent> have?
       </Headline>
       <KeypadAmount text={form.amountText} currency={list.currency}>

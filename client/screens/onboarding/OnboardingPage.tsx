@@ -6,6 +6,7 @@ import { Headline } from "@/components/Headline";
 import { HeroBanner } from "@/components/HeroBanner";
 import { VStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
+import { useFontScale } from "@/context/DeviceSettingsContext";
 
 export interface OnboardingContent {
   label: string;
@@ -14,7 +15,7 @@ export interface OnboardingContent {
   renderFigure: (size: number) => ReactElement;
 }
 
-/** The height that the text and the buttons need below the banner. */
+/** The height that the text and the buttons need below the banner, at the default text size. */
 const RESERVED_HEIGHT = 480;
 const MIN_BANNER_HEIGHT = 150;
 const MAX_FIGURE_SIZE = 256;
@@ -26,7 +27,8 @@ export function OnboardingPage({
   content: OnboardingContent;
   isVisible: boolean;
 }): ReactElement {
-  const bannerHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_BANNER_HEIGHT);
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT * useFontScale();
+  const bannerHeight = Math.max(availableHeight, MIN_BANNER_HEIGHT);
   const isShortWindow = bannerHeight === MIN_BANNER_HEIGHT;
 
   return (

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { SCRIM_COLOR } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 
@@ -12,8 +13,11 @@ interface ImportProgressProps {
   onDone: () => void;
 }
 
+const PROGRESS_MESSAGE = "Adding your photo…";
+
 export function ImportProgress({ result, onDone }: ImportProgressProps): ReactElement {
   const theme = useTheme();
+  useAnnouncement(PROGRESS_MESSAGE);
 
   useEffect(() => void result.then(onDone), [result, onDone]);
 
@@ -22,7 +26,7 @@ export function ImportProgress({ result, onDone }: ImportProgressProps): ReactEl
       <Card>
         <ActivityIndicator color={theme.accent} aria-hidden />
         <AppText variant="bodyStrong" role="status">
-          Adding your photo…
+          {PROGRESS_MESSAGE}
         </AppText>
       </Card>
     </Animated.View>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { HStack } from "@/components/Stack";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { THEMES } from "@/constants/theme";
 import { ThemeProvider } from "@/context/ThemeContext";
@@ -28,6 +29,7 @@ export function PhotoOverlay({
   children,
 }: PhotoOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
 
   return (
     <ThemeProvider preferences={DARK_PREFERENCES}>

@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { HeroScreen } from "@/components/HeroScreen";
-import { useIsCompact } from "@/components/useIsCompact";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { useToday } from "@/context/TodayContext";
 import { formatCreationDate } from "@/domain/backup/backupText";
 
@@ -41,7 +41,7 @@ export function RecoveryScreen({
   onRecovered,
 }: RecoveryScreenProps): ReactElement {
   const today = useToday();
-  const isCompact = useIsCompact();
+  const isShortWindow = useIsShortWindow();
   const { activeTaskName, runTask } = useExclusiveTask<"retry" | "copy" | "file" | "erase">();
   const { restoreCopy, restoreFile, confirmErase } = useRecoveryActions(recoveryCopy, onRecovered);
   const { accent, message } = TEXT_BY_LOAD_STATUS[loadStatus];
@@ -62,7 +62,7 @@ export function RecoveryScreen({
   return (
     <HeroScreen
       mascot={loadStatus === "empty" ? { fillRatio: 0 } : { isAsleep: true }}
-      bannerRatio={isCompact ? 0.16 : 0.3}
+      bannerRatio={isShortWindow ? 0.16 : 0.3}
       footer={<Button {...primaryAction} />}
     >
       <Headline align="center">
@@ -71,7 +71,7 @@ export function RecoveryScreen({
       <AppText color="textSecondary" align="center">
         {message}
         {recoveryCopy &&
-          `\nTuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
+          ` Tuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
       </AppText>
       <RowGroup>
         {copyAction && copyAction !== primaryAction && (
