@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useMemo, type ReactElement } from "react";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useMemo, type ReactElement, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +19,7 @@ interface EntryListProps {
   header: ReactElement;
   emptyState?: ReactElement;
   hasDayLabels?: boolean;
+  listRef?: Ref<FlashListRef<Entry>>;
 }
 
 /** A virtualized list of entries with one card per day. Use it in a `Screen` that is not scrollable. */
@@ -28,6 +29,7 @@ export function EntryList({
   header,
   emptyState,
   hasDayLabels = true,
+  listRef,
 }: EntryListProps): ReactElement {
   const today = useToday();
   const insets = useSafeAreaInsets();
@@ -56,6 +58,7 @@ export function EntryList({
 
   return (
     <FlashList
+      ref={listRef}
       data={displayedEntries}
       keyExtractor={(entry) => entry.id}
       renderItem={renderItem}

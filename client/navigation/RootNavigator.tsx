@@ -10,6 +10,7 @@ import { useSettings } from "@/hooks/useSettings";
 import { AboutScreen } from "@/screens/about/AboutScreen";
 import { BillEditorScreen } from "@/screens/bills/BillEditorScreen";
 import { BillsScreen } from "@/screens/bills/BillsScreen";
+import { CalendarScreen } from "@/screens/calendar/CalendarScreen";
 import { CheckPurchaseScreen } from "@/screens/checkPurchase/CheckPurchaseScreen";
 import { EntryEditorScreen } from "@/screens/entryEditor/EntryEditorScreen";
 import { ForecastScreen } from "@/screens/forecast/ForecastScreen";
@@ -65,7 +66,12 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator
         initialRouteName={onboardingCompleted ? "Tabs" : "Onboarding"}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+          // iOS 26 otherwise goes back on any drag to the right, including one across a chart.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -76,6 +82,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Quotes" component={QuotesScreen} />
         <Stack.Screen name="SavingIdeas" getComponent={loadSavingIdeasScreen} />
         <Stack.Screen name="YearInView" component={YearInViewScreen} />
+        <Stack.Screen name="CalendarMonth" component={CalendarScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Jars" component={JarsScreen} />
         <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />

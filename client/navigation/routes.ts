@@ -59,6 +59,8 @@ export type RootStackParamList = {
   BillEditor: { billId: string } | undefined;
   Forecast: undefined;
   YearInView: undefined;
+  /** The Calendar as a pushed screen, so that Back returns to Year in View. */
+  CalendarMonth: TabParamList["Calendar"];
   MoneyStory: undefined;
 };
 
