@@ -182,14 +182,31 @@ describe("committing", () => {
     expect((await readStoredJournal(storage)).entries).toEqual([purchase]);
   });
 
-  it("writes under 100 KB for one more entry in a month of 5,000", async () => {
+  it("rewrites only the changed month after a restart", async () => {
+    const storage = await createSeededStorage({
+      lists: [buildList()],
+      entries: buildEntries(24, 365),
+    });
+    const initialKeys = await storage.getAllKeys();
+    const store = await openJournalStore(storage);
+
+    await store.dispatch(commitActions([entrySaved(buildPurchase())]));
+
+    const keys = await storage.getAllKeys();
+    expect(keys.filter((key) => !initialKeys.includes(key))).toHaveLength(1);
+  });
+
+  it.each([
+    ["start", "2027-01-04"],
+    ["end", "2027-01-25"],
+  ])("writes under 100 KB for an entry at the %s of a month of 5,000", async (_position, date) => {
     const storage = await createSeededStorage({
       lists: [buildList()],
       entries: buildEntries(5000, 20),
     });
     const store = await openJournalStore(storage);
 
-    await store.dispatch(commitActions([entrySaved(buildPurchase({ date: "2027-01-25" }))]));
+    await store.dispatch(commitActions([entrySaved(buildPurchase({ date }))]));
 
     expect(storage.writtenByteCount).toBeLessThan(100_000);
   });

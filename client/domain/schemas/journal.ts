@@ -11,7 +11,8 @@ import { preferencesSchema } from "./settings";
 /** All user data as flat collections: the payload of a backup and the input of a restore. */
 export const journalSchema = z.object({
   lists: z.array(listSchema),
-  entries: z.array(entrySchema),
+  // Validating entries is most of a launch. Without `new Function`, `compile` returns its argument.
+  entries: z.compile(z.array(entrySchema)),
   jars: z.array(jarSchema),
   goals: z.array(goalSchema),
   contributions: z.array(contributionSchema),

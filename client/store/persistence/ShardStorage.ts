@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
 import { NewerVersionError } from "./migrations";
+import { paginateRecords, type Page } from "./pagination";
 import {
   getRowKey,
   getUnusedRowId,
@@ -13,26 +14,12 @@ import {
 } from "./rowFormat";
 import { assertValidRecords, type Shards } from "./shards";
 
-/** Bounds the bytes that one changed record causes to be written. */
-const RECORDS_PER_PAGE = 100;
-
-interface Page {
-  records: readonly unknown[];
-  rowIds: number[];
-}
-
 interface StoredShard {
   records: readonly unknown[];
   pages: Page[];
 }
 
 type Row = [key: string, value: string];
-
-function haveSameElements(first: readonly unknown[], second: readonly unknown[]): boolean {
-  return (
-    first.length === second.length && first.every((element, index) => element === second[index])
-  );
-}
 
 /**
  * Stores shards copy-on-write. A commit writes changed pages under unused keys, replaces the index
@@ -129,18 +116,8 @@ export class ShardStorage {
     const committedShard = this.committedShards.get(shardName);
     if (committedShard?.records === records) return committedShard;
 
-    const pages = Array.from(
-      { length: Math.ceil(records.length / RECORDS_PER_PAGE) },
-      (_, pageIndex) => {
-        const pageRecords = records.slice(
-          pageIndex * RECORDS_PER_PAGE,
-          (pageIndex + 1) * RECORDS_PER_PAGE,
-        );
-        const committedPage = committedShard?.pages.at(pageIndex);
-        return committedPage && haveSameElements(committedPage.records, pageRecords)
-          ? committedPage
-          : this.stagePage(shardName, pageRecords, newRows);
-      },
+    const pages = paginateRecords(records, committedShard?.pages ?? [], (pageRecords) =>
+      this.stagePage(shardName, pageRecords, newRows),
     );
     return { records, pages };
   }

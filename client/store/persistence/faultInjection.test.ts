@@ -22,14 +22,17 @@ import type { Migration } from "./migrations";
 import { entrySaved } from "../slices/entries";
 import { listSaved } from "../slices/lists";
 
-const entries = ["2027-01-05", "2027-01-20", "2027-02-03", "2027-03-09"].map((date) =>
-  buildPurchase({ date }),
-);
+// January spans two pages, so a commit both reuses and replaces rows of one shard.
+const dates = ["2027-01-05", ...Array<string>(101).fill("2027-01-20"), "2027-02-03", "2027-03-09"];
+const entries = dates.map((date) => buildPurchase({ date }));
 const journal = { lists: [buildList()], entries, jars: buildThreeJars(), bills: [buildBill()] };
 const otherJournal = buildJournal({
   lists: [buildList({ id: SECOND_LIST_ID })],
   entries: [buildPurchase({ listId: SECOND_LIST_ID })],
 });
+
+/** A load reads the keys, the index and the rows. */
+const READ_STEP_COUNT = 3;
 
 /** Not idempotent, so applying it twice changes the result. */
 const appendToNotes: Migration = (data) => ({
@@ -90,6 +93,21 @@ describe.each(STORAGE_PLATFORMS)("on %s", (platform) => {
       }
     });
   });
+
+  it.each(OPERATIONS)(
+    "keeps the journal when %s follows an error at any read step",
+    async (_name, actions, migrations) => {
+      const initialStorage = await createSeededStorage(journal, { platform });
+
+      for (let readIndex = 0; readIndex < READ_STEP_COUNT; readIndex++) {
+        const storage = initialStorage.clone();
+        storage.injectReadFault(readIndex);
+
+        expect(await tryCommit(storage, actions, migrations)).toBe(false);
+        expect(storage.rows).toEqual(initialStorage.rows);
+      }
+    },
+  );
 
   it("keeps every acknowledged entry through a sequence of faults", async () => {
     const stepArbitrary = fc.record({

@@ -14,7 +14,11 @@ const indexSchema = z.object({
   version: z.int().min(1),
   pages: z.array(z.array(z.int().min(0)).min(1)),
 });
-const pageSchema = z.object({ shardName: z.string(), records: z.array(z.unknown()).readonly() });
+const pageSchema = z.object({
+  shardName: z.string(),
+  // `parseState` validates the elements. `z.array` would visit and copy each one.
+  records: z.custom<readonly unknown[]>(Array.isArray),
+});
 
 /** `pages` holds the row ids of each page. */
 export type StorageIndex = z.infer<typeof indexSchema>;

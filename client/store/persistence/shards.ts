@@ -11,6 +11,7 @@ export type Shards = Map<string, readonly unknown[]>;
 
 /** The shape of a backup's journal, so that one migration serves both. */
 const storedDataSchema = journalSchema.extend({ preferences: settingsSchema }).strict();
+const otherDataSchema = storedDataSchema.omit({ entries: true });
 const shardRecordsSchema = journalSchema.extend({ settings: z.tuple([settingsSchema]) }).partial();
 
 function getSliceName(shardName: string): string {
@@ -43,10 +44,19 @@ export function mergeShards(shards: Shards): VersionedData {
   return { ...collections, preferences: settings?.[0] };
 }
 
-/** Validates without copying, because `ShardStorage` detects unchanged records by reference. */
+/**
+ * Returns the records themselves, because `ShardStorage` detects unchanged ones by reference. Entries
+ * are validated separately, because a compiled schema copies its input when it is nested.
+ */
 export function parseState(data: VersionedData): RootState {
-  if (!z.validate(storedDataSchema, data)) throw storedDataSchema.safeParse(data).error;
-  return buildState(data, data.preferences);
+  const { entries, ...otherData } = data;
+  if (
+    !z.validate(storedDataSchema.shape.entries, entries) ||
+    !z.validate(otherDataSchema, otherData)
+  ) {
+    throw storedDataSchema.safeParse(data).error;
+  }
+  return buildState({ ...otherData, entries }, otherData.preferences);
 }
 
 /** Throws unless a later load would accept `records`. */

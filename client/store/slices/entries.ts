@@ -11,14 +11,23 @@ import { billDeleted } from "./bills";
 export type EntriesByMonth = Record<IsoMonth, Entry[]>;
 type EntriesByList = Record<string, EntriesByMonth>;
 
+/**
+ * Immer does not traverse a frozen object. The shallow freeze keeps it from freezing every entry on
+ * the first save, and from freezing the month arrays, which would make them slow to concatenate.
+ */
+function setMonths(state: EntriesByList, listId: string, entriesByMonth: EntriesByMonth): void {
+  state[listId] = Object.freeze(entriesByMonth);
+}
+
 export function groupEntries(entries: readonly Entry[]): EntriesByList {
   const entriesByList: EntriesByList = {};
   for (const entry of entries) {
     const entriesByMonth = (entriesByList[entry.listId] ??= {});
     (entriesByMonth[getMonth(entry.date)] ??= []).push(entry);
   }
-  for (const entriesByMonth of Object.values(entriesByList)) {
+  for (const [listId, entriesByMonth] of Object.entries(entriesByList)) {
     Object.values(entriesByMonth).forEach((monthEntries) => monthEntries.sort(compareEntries));
+    setMonths(entriesByList, listId, entriesByMonth);
   }
   return entriesByList;
 }
@@ -39,11 +48,15 @@ function omitEntry(entriesByMonth: EntriesByMonth, entryId: string): EntriesByMo
   return otherEntries.length > 0 ? { ...otherMonths, [month]: otherEntries } : otherMonths;
 }
 
-function unlinkBill(monthEntries: Entry[], billId: string): Entry[] {
-  if (!monthEntries.some((entry) => entry.billId === billId)) return monthEntries;
-  return monthEntries.map((entry) =>
-    entry.billId === billId ? { ...entry, billId: null } : entry,
-  );
+function unlinkBill(entriesByMonth: EntriesByMonth, billId: string): EntriesByMonth {
+  const unlinkedMonths = { ...entriesByMonth };
+  for (const [month, monthEntries] of Object.entries(entriesByMonth)) {
+    if (!monthEntries.some((entry) => entry.billId === billId)) continue;
+    unlinkedMonths[month] = monthEntries.map((entry) =>
+      entry.billId === billId ? { ...entry, billId: null } : entry,
+    );
+  }
+  return unlinkedMonths;
 }
 
 const initialState: EntriesByList = {};
@@ -57,13 +70,13 @@ export const entriesSlice = createSlice({
       const entriesByMonth = omitEntry(getOriginalMonths(state, entry.listId), entry.id);
       const month = getMonth(entry.date);
       const monthEntries = [...(entriesByMonth[month] ?? []), entry].sort(compareEntries);
-      state[entry.listId] = { ...entriesByMonth, [month]: monthEntries };
+      setMonths(state, entry.listId, { ...entriesByMonth, [month]: monthEntries });
     },
     entryDeleted: (
       state,
       { payload: { id, listId } }: PayloadAction<Pick<Entry, "id" | "listId">>,
     ) => {
-      state[listId] = omitEntry(getOriginalMonths(state, listId), id);
+      setMonths(state, listId, omitEntry(getOriginalMonths(state, listId), id));
     },
   },
   extraReducers: (builder) => {
@@ -73,9 +86,7 @@ export const entriesSlice = createSlice({
     // A payment keeps its `billDueDate`, which still marks it as a bill payment.
     builder.addCase(billDeleted, (state, { payload: billId }) => {
       for (const listId of Object.keys(state)) {
-        for (const [month, monthEntries] of Object.entries(getOriginalMonths(state, listId))) {
-          state[listId][month] = unlinkBill(monthEntries, billId);
-        }
+        setMonths(state, listId, unlinkBill(getOriginalMonths(state, listId), billId));
       }
     });
   },
