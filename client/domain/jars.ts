@@ -1,8 +1,15 @@
-import { splitByPercents, sumValues } from "./arithmetic";
-import type { DateRange, IsoDate } from "./dates";
-import { compareEntries, filterEntriesByRange, getSignedAmount } from "./entries";
+import { splitByPercents } from "./arithmetic";
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  isInRange,
+  type DateRange,
+  type IsoDate,
+} from "./dates";
+import { getSignedAmount } from "./entries";
 import { getBalanceDate, getCarryOverChain, getPeriod } from "./ledger";
-import { listPeriodRanges } from "./periods";
+import { countStartedPeriods, getPeriodRange, getSettingsRanges } from "./periods";
 import type { Entry } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
 import type { JarPlan, MoneyList } from "./schemas/list";
@@ -12,6 +19,10 @@ export type JarBalances = Record<string, number>;
 
 /** Null for a range without a plan. */
 type PlanPercents = Record<string, number> | null;
+
+interface PlanRange extends DateRange {
+  percents: PlanPercents;
+}
 
 const JAR_COUNT_BY_PLAN: Record<JarPlan, number> = { none: 0, three: 3, five: 5 };
 
@@ -38,13 +49,18 @@ export function getCurrentPercents(list: MoneyList, jars: readonly Jar[]): PlanP
   );
 }
 
-function getPeriodPercents(
-  list: MoneyList,
-  period: DateRange,
-  currentPercents: PlanPercents,
-): PlanPercents {
-  const historyItem = list.jarPlanHistory.find((item) => item.endDate >= period.endDate);
-  return historyItem ? historyItem.percentByJarId : currentPercents;
+/** Divides `range`, which consists of whole periods, by the plan in force at each period's end. */
+function listPlanRanges(list: MoneyList, jars: readonly Jar[], range: DateRange): PlanRange[] {
+  const planRanges: PlanRange[] = [];
+  let { startDate } = range;
+  for (const item of list.jarPlanHistory) {
+    const nextStartDate = getPeriodRange(list, addDays(item.endDate, 1)).startDate;
+    const endDate = getEarlierDate(addDays(nextStartDate, -1), range.endDate);
+    planRanges.push({ startDate, endDate, percents: item.percentByJarId });
+    startDate = getLaterDate(startDate, nextStartDate);
+  }
+  planRanges.push({ startDate, endDate: range.endDate, percents: getCurrentPercents(list, jars) });
+  return planRanges.filter((planRange) => planRange.startDate <= planRange.endDate);
 }
 
 function applyEntry(balances: JarBalances, entry: Entry): void {
@@ -54,6 +70,34 @@ function applyEntry(balances: JarBalances, entry: Entry): void {
   if (entry.toJarId) balances[entry.toJarId] += entry.amountMinor;
   entry.allocations?.forEach((allocation) => {
     balances[allocation.jarId] += sign * allocation.amountMinor;
+  });
+}
+
+/**
+ * Returns the money that no entry assigns to a jar, for the periods of `range`. Periods in which that
+ * is only the allowance are counted, not enumerated, so the cost does not depend on the list's age.
+ */
+function listUnassignedAmounts(
+  list: MoneyList,
+  range: DateRange,
+  extraMinorByDate: ReadonlyMap<IsoDate, number>,
+): { amountMinor: number; periodCount: number }[] {
+  return getSettingsRanges(list).flatMap((settingsRange) => {
+    const { allowanceMinor } = settingsRange.settings;
+    const amountByPeriodNumber = new Map<number, number>();
+    for (const [date, extraMinor] of extraMinorByDate) {
+      if (!isInRange(date, range) || !isInRange(date, settingsRange)) continue;
+      const periodNumber = countStartedPeriods(settingsRange, date);
+      const amountMinor = amountByPeriodNumber.get(periodNumber) ?? allowanceMinor;
+      amountByPeriodNumber.set(periodNumber, amountMinor + extraMinor);
+    }
+    const periodCount =
+      countStartedPeriods(settingsRange, range.endDate) -
+      countStartedPeriods(settingsRange, addDays(range.startDate, -1));
+    return [
+      { amountMinor: allowanceMinor, periodCount: periodCount - amountByPeriodNumber.size },
+      ...[...amountByPeriodNumber.values()].map((amountMinor) => ({ amountMinor, periodCount: 1 })),
+    ];
   });
 }
 
@@ -69,43 +113,33 @@ export function getJarBalances(
 ): JarBalances {
   const jarIds = sortJars(jars).map((jar) => jar.id);
   const balances: JarBalances = Object.fromEntries(jarIds.map((jarId) => [jarId, 0]));
-  if (jarIds.length === 0) return balances;
-
   const balanceDate = getBalanceDate(list, today);
-  const currentPercents = getCurrentPercents(list, jars);
-  const chainPeriods = listPeriodRanges(list, {
-    startDate: getCarryOverChain(list, balanceDate).startDate,
-    endDate: balanceDate,
-  });
+  if (jarIds.length === 0 || balanceDate < list.startDate) return balances;
+
+  const { endDate } = getPeriodRange(list, balanceDate);
+  const chainStartDate = getCarryOverChain(list, balanceDate).startDate;
+  const chainRanges = listPlanRanges(list, jars, { startDate: chainStartDate, endDate });
   // Jars open at 0 after a period without a plan, so earlier periods have no effect.
-  const periods = chainPeriods.slice(
-    chainPeriods.findLastIndex((period) => !getPeriodPercents(list, period, currentPercents)) + 1,
-  );
-  if (periods.length === 0) return balances;
+  const planRanges = chainRanges.slice(chainRanges.findLastIndex(({ percents }) => !percents) + 1);
+  if (planRanges.length === 0) return balances;
 
-  const { startDate } = periods[0];
-  const { endDate } = periods[periods.length - 1];
-  const sortedEntries = filterEntriesByRange(entries, { startDate, endDate }).sort(compareEntries);
-  let remainingMinor = getPeriod(list, entries, startDate).openingMinor;
-  let entryIndex = 0;
+  const { startDate } = planRanges[0];
+  const extraMinorByDate = new Map([[startDate, getPeriod(list, entries, startDate).openingMinor]]);
+  for (const entry of entries) {
+    const { date } = entry;
+    if (date < startDate || date > endDate) continue;
+    if (entry.jarId || entry.fromJarId || entry.allocations) applyEntry(balances, entry);
+    else extraMinorByDate.set(date, (extraMinorByDate.get(date) ?? 0) + getSignedAmount(entry));
+  }
 
-  for (const period of periods) {
-    remainingMinor += period.settings.allowanceMinor;
-    while (entryIndex < sortedEntries.length && sortedEntries[entryIndex].date <= period.endDate) {
-      remainingMinor += getSignedAmount(sortedEntries[entryIndex]);
-      applyEntry(balances, sortedEntries[entryIndex]);
-      entryIndex += 1;
+  for (const range of planRanges) {
+    const percents = jarIds.map((jarId) => range.percents?.[jarId] ?? 0);
+    const unassignedAmounts = listUnassignedAmounts(list, range, extraMinorByDate);
+    for (const { amountMinor, periodCount } of unassignedAmounts) {
+      splitByPercents(amountMinor, percents).forEach((shareMinor, index) => {
+        balances[jarIds[index]] += shareMinor * periodCount;
+      });
     }
-
-    const percents = getPeriodPercents(list, period, currentPercents);
-    const unassignedMinor = remainingMinor - sumValues(Object.values(balances));
-    const shares = splitByPercents(
-      unassignedMinor,
-      jarIds.map((jarId) => percents?.[jarId] ?? 0),
-    );
-    jarIds.forEach((jarId, index) => {
-      balances[jarId] += shares[index];
-    });
   }
   return balances;
 }

@@ -22,14 +22,14 @@ export interface EntryTotals {
   transferredMinor: number;
 }
 
-/** Entries are immutable, so each note is normalized once instead of on every key press. */
-const normalizedNoteCache = new WeakMap<Entry, string>();
+/** Notes repeat, so each distinct one is normalized once instead of on every key press. */
+const normalizedNoteCache = new Map<string, string>();
 
 function containsAllTerms(entry: Entry, terms: readonly string[]): boolean {
-  let note = normalizedNoteCache.get(entry);
+  let note = normalizedNoteCache.get(entry.note);
   if (note === undefined) {
     note = normalizeSearchText(entry.note);
-    normalizedNoteCache.set(entry, note);
+    normalizedNoteCache.set(entry.note, note);
   }
   // An indexed loop allocates no closure or iterator per entry, which matters without a JIT.
   for (let index = 0; index < terms.length; index++) {
