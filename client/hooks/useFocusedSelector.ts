@@ -1,11 +1,30 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 
 import type { RootState } from "@/store/rootReducer";
 
-import { useAppSelector } from "./useAppStore";
+import { useAppStore } from "./useAppStore";
 
-/** Keeps its last result while the screen is hidden, so a save elsewhere recomputes nothing here. */
+/**
+ * Like `useAppSelector`, but a change does not re-render a hidden screen until it regains focus. Call
+ * it inside a screen. `selector` must return the same reference for the same state.
+ */
 export function useFocusedSelector<T>(selector: (state: RootState) => T): T {
-  const isFocused = useIsFocused();
-  return useAppSelector(selector, (previous, next) => !isFocused || previous === next);
+  const store = useAppStore();
+  const navigation = useNavigation();
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener("focus", onChange);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStore();
+      };
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

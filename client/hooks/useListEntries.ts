@@ -1,9 +1,9 @@
 import type { Entry } from "@/domain/schemas/entry";
 import { selectListEntries } from "@/store/selectors";
 
-import { useAppSelector } from "./useAppStore";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 /** Returns the list's entries, oldest first. */
 export function useListEntries(listId: string): readonly Entry[] {
-  return useAppSelector((state) => selectListEntries(state, listId));
+  return useFocusedSelector((state) => selectListEntries(state, listId));
 }

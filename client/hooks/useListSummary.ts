@@ -1,13 +1,11 @@
-import { useMemo } from "react";
-
 import { useToday } from "@/context/TodayContext";
-import { getListSummary, type ListSummary } from "@/domain/ledger";
+import type { ListSummary } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
+import { selectListSummary } from "@/store/listSummarySelector";
 
-import { useListEntries } from "./useListEntries";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 export function useListSummary(list: MoneyList): ListSummary {
-  const entries = useListEntries(list.id);
   const today = useToday();
-  return useMemo(() => getListSummary(list, entries, today), [list, entries, today]);
+  return useFocusedSelector((state) => selectListSummary(state, list, today));
 }

@@ -10,6 +10,7 @@ import {
 } from "@/domain/goals";
 import type { Goal, GoalContribution } from "@/domain/schemas/goal";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 
 export interface GoalWithProgress {
   goal: Goal;
@@ -24,8 +25,8 @@ interface GoalOverview {
 
 export function useGoalOverview(): GoalOverview {
   const today = useToday();
-  const goals = useAppSelector((state) => state.goals);
-  const contributions = useAppSelector((state) => state.contributions);
+  const goals = useFocusedSelector((state) => state.goals);
+  const contributions = useFocusedSelector((state) => state.contributions);
 
   return useMemo(() => {
     const items = goals.map((goal) => ({

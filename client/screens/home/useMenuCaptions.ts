@@ -8,7 +8,7 @@ import { formatCount } from "@/domain/format/text";
 import { getSavedByCurrency } from "@/domain/goals";
 import type { Locale } from "@/domain/locale";
 import type { Goal, GoalContribution } from "@/domain/schemas/goal";
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 
 function getGoalsCaption(
   goals: readonly Goal[],
@@ -25,9 +25,9 @@ function getGoalsCaption(
 export function useMenuCaptions(): Record<"guides" | "lessons" | "goals" | "calendar", string> {
   const today = useToday();
   const locale = useLocale();
-  const progress = useAppSelector((state) => state.progress);
-  const goals = useAppSelector((state) => state.goals);
-  const contributions = useAppSelector((state) => state.contributions);
+  const progress = useFocusedSelector((state) => state.progress);
+  const goals = useFocusedSelector((state) => state.goals);
+  const contributions = useFocusedSelector((state) => state.contributions);
   const completedRecords = progress.filter((record) => record.completed);
   const guideCount = completedRecords.filter((record) => record.kind === "guide").length;
   const lessonCount = completedRecords.length - guideCount;
