@@ -14,7 +14,7 @@ interface FieldProps {
   children: ReactNode;
 }
 
-/** A labelled row of a form's `RowGroup`, with its error message beneath the input. */
+/** A labeled row of a form's `RowGroup`, with its error message beneath the input. */
 export function Field({ label, errorMessage, children }: FieldProps): ReactElement {
   return (
     <View style={[styles.field, Boolean(errorMessage) && styles.fieldWithError]}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
@@ -8,7 +8,6 @@ import { getKeypadAmountParts } from "@/domain/forms/keypadInput";
 
 import { AmountPartsText } from "./AmountText";
 import { useAnnouncement } from "./useAnnouncement";
-import { useIsShortWindow } from "./useIsShortWindow";
 
 interface KeypadAmountProps {
   text: string;
@@ -17,10 +16,13 @@ interface KeypadAmountProps {
   children?: ReactNode;
 }
 
+/** Independent of the text size, so that larger text never produces a smaller amount. */
+const MIN_DISPLAY_WINDOW_HEIGHT = 700;
+
 /** Displays the amount typed on a `Keypad`, centered in the screen's free space. */
 export function KeypadAmount({ text, currency, children }: KeypadAmountProps): ReactElement {
   const parts = getKeypadAmountParts(text, currency, useLocale());
-  const variant = useIsShortWindow() ? "hero" : "display";
+  const variant = useWindowDimensions().height < MIN_DISPLAY_WINDOW_HEIGHT ? "hero" : "display";
   useAnnouncement(text === "" ? null : joinAmountParts(parts));
 
   return (

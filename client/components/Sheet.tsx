@@ -1,7 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
@@ -19,11 +24,17 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
+const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+
 /** A bottom sheet. Show it with `openOverlay`. */
 export function Sheet({ title, onDismiss, children, footer }: SheetProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useAnnouncement(title);
+
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   return (
     <KeyboardAvoidingView
@@ -32,13 +43,13 @@ export function Sheet({ title, onDismiss, children, footer }: SheetProps): React
     >
       <Backdrop onPress={onDismiss} />
       <Animated.View
-        entering={FadeInDown.duration(200)}
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
         style={[
           styles.sheet,
+          slideStyle,
           {
             backgroundColor: theme.background,
             borderColor: theme.border,

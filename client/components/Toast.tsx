@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
@@ -23,6 +24,7 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and a footer button. */
 const BOTTOM_OFFSET = 76;
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
 
 export function showToast(options: ToastOptions): void {
   const isBrief = !options.action && (options.tone ?? "success") === "success";
@@ -73,6 +75,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library's `avoidKeyboard` has no effect on Android.
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
@@ -83,6 +86,7 @@ export function ToastHost(): ReactElement {
       position="bottom"
       bottomOffset={Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET}
       avoidKeyboard={false}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }

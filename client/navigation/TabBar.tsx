@@ -55,8 +55,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", paddingHorizontal: SPACING.xs, borderTopWidth: BORDER_WIDTH },
+  bar: { flexDirection: "row", borderTopWidth: BORDER_WIDTH },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 10 },
-  label: { letterSpacing: 0.2 },
+  label: { letterSpacing: 0 },
   indicator: { width: 4, height: 4, borderRadius: RADIUS.pill },
 });

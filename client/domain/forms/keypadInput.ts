@@ -57,3 +57,8 @@ export function getKeypadAmountParts(text: string, currency: string, locale: Loc
     fraction: text.includes(".") ? locale.decimalSeparator + fraction : "",
   };
 }
+
+/** "0" and "0." are prefixes of a valid amount, so a form reports them only after a submit. */
+export function hasNonZeroDigit(text: string): boolean {
+  return /[1-9]/.test(text);
+}

@@ -1,3 +1,6 @@
+import { screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+
 import { createPickedFile, readFixture } from "@test/backups";
 import { buildList, buildPurchase, SECOND_LIST_ID } from "@test/builders";
 import { expectNoText, expectText, getControl, press } from "@test/interactions";
@@ -67,6 +70,16 @@ describe("restore", () => {
 
     expect(await app.readListNames()).toEqual(["Old"]);
     expectNoText("Undo restore");
+  });
+
+  it("shows a restored cover photo whose file was missing", async () => {
+    const list = buildList({ id: SECOND_LIST_ID, coverType: "photo", coverRef: "drink.jpg" });
+    await renderSettings({ journal: { lists: [buildList(), list] } });
+    expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+
+    await press("Restore a backup", "Restore", "Back");
+
+    expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
   });
 
   it("asks nothing when the picker is canceled", async () => {

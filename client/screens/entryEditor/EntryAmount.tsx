@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { KeypadAmount } from "@/components/KeypadAmount";
 import { Notice } from "@/components/Notice";
+import { hasNonZeroDigit } from "@/domain/forms/keypadInput";
 
 import type { EntryForm } from "./useEntryForm";
 
 function AmountMessage({ form }: { form: EntryForm }): ReactElement | null {
   const { draft, errors, effect, isSubmitted } = form;
-  // "0" and "0." are steps toward a valid amount, so they are errors only after Save is pressed.
-  const hasNonZeroDigit = /[1-9]/.test(draft.amountText);
-  const errorMessage = (isSubmitted || hasNonZeroDigit ? errors.amount : null) ?? errors.jars;
+  const errorMessage =
+    (isSubmitted || hasNonZeroDigit(draft.amountText) ? errors.amount : null) ?? errors.jars;
 
   if (errorMessage) return <Notice tone="error" message={errorMessage} />;
   if (errors.date) return null;

@@ -1,9 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Keypad } from "@/components/Keypad";
+import { MissingRecordState } from "@/components/MissingRecordState";
 import { Screen } from "@/components/Screen";
 import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { getKindLabel } from "@/domain/format/entryText";
@@ -81,6 +82,7 @@ function EntryLoader({
   entryId,
   preset,
 }: { list: MoneyList } & RootStackParamList["EntryEditor"]): ReactElement {
+  const navigation = useNavigation();
   const entries = useListEntries(list.id);
   // Read once, so that the form stays mounted while a deletion is committed or rolled back.
   const [savedEntry] = useState(() =>
@@ -90,9 +92,10 @@ function EntryLoader({
   if (entryId && !savedEntry) {
     return (
       <Screen title={list.name} kind="editor">
-        <EmptyState
-          title="This entry is gone."
-          message="It was deleted, or replaced by a backup."
+        <MissingRecordState
+          recordName="entry"
+          buttonLabel="Go back"
+          onPress={() => navigation.goBack()}
         />
       </Screen>
     );

@@ -10,6 +10,7 @@ import { HStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
 import { getLaterDate } from "@/domain/dates";
+import { hasNonZeroDigit } from "@/domain/forms/keypadInput";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ContributionForm } from "./useContributionForm";
@@ -18,15 +19,14 @@ function AmountMessage({ form }: { form: ContributionForm }): ReactElement | nul
   const { goal, draft, errors, isSubmitted } = form;
   const { status, savedMinor, remainingMinor } = form.resultingProgress;
   const { formatAmount } = useMoneyFormat(goal.currency);
-  // "0" and "0." are steps toward a valid amount, so they are errors only after Save is pressed.
-  const hasNonZeroDigit = /[1-9]/.test(draft.amountText);
+  const hasAmount = hasNonZeroDigit(draft.amountText);
 
-  if (errors.amount && (isSubmitted || hasNonZeroDigit))
+  if (errors.amount && (isSubmitted || hasAmount))
     return <Notice tone="error" message={errors.amount} />;
   if (savedMinor < 0) return null;
 
   const verb = draft.type === "deposit" ? "Makes" : "Leaves";
-  const totalText = `${hasNonZeroDigit ? verb : "You have"} ${formatAmount(savedMinor)}`;
+  const totalText = `${hasAmount ? verb : "You have"} ${formatAmount(savedMinor)}`;
   if (status === "reached")
     return <Notice tone="success" message={`${totalText}. That’s your goal!`} />;
   return (

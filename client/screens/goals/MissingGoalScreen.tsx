@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { MissingRecordState } from "@/components/MissingRecordState";
 import { Screen } from "@/components/Screen";
 
 export function MissingGoalScreen(): ReactElement {
@@ -10,12 +9,11 @@ export function MissingGoalScreen(): ReactElement {
 
   return (
     <Screen title="Goal removed">
-      <EmptyState title="This goal is gone." message="It was deleted, or replaced by a backup.">
-        <Button
-          label="Back to Goals"
-          onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Goals" }))}
-        />
-      </EmptyState>
+      <MissingRecordState
+        recordName="goal"
+        buttonLabel="Back to Goals"
+        onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Goals" }))}
+      />
     </Screen>
   );
 }

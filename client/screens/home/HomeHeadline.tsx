@@ -51,7 +51,8 @@ function SummarySentence({ list, summary }: HomeHeadlineProps): ReactElement {
     );
   return (
     <Headline>
-      You have <Accent>{formatBalance(summary.dailyAmountMinor)}</Accent> a day until {resetDay}.
+      You have <Accent>{formatBalance(summary.dailyAmountMinor)}</Accent> a day until&nbsp;
+      {resetDay}.
     </Headline>
   );
 }

@@ -46,8 +46,7 @@ export function PendingChangeCard({
         {formatAmount(settings.allowanceMinor)} {formatFrequency(settings)}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        Split {split}.{" "}
-        {settings.carryOver ? "What’s left over is kept." : "It starts fresh each time."}
+        Split {split}. {settings.carryOver ? "Leftovers are kept." : "It starts fresh each time."}
       </AppText>
       {getSettingsRange(list, today).settings.allowanceMinor === 0 &&
         settings.allowanceMinor > 0 && (
