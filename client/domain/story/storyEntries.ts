@@ -45,7 +45,7 @@ function describeContents({ report, photos }: Story): string {
   ).length;
   const sentences = [
     report.entries.length > MAX_STORY_ENTRIES
-      ? `The latest ${formatCount(MAX_STORY_ENTRIES, "entry", "entries")} of ${entryCount}. The totals and charts count them all.`
+      ? `${entryCount}. This lists the latest ${formatCount(MAX_STORY_ENTRIES, "entry", "entries")}, and the totals and charts count them all.`
       : `${entryCount}.`,
     omittedPhotoCount > 0 &&
       `${formatCount(omittedPhotoCount, "photo")} didn’t fit or couldn’t be found. The newest photos go in first.`,
