@@ -19,7 +19,8 @@ jest.mock("@/illustrations/catalog", () => {
 
 async function renderWithVisitedTabs() {
   const app = await renderApp({ journal: { lists: [buildList()], entries: [buildPurchase()] } });
-  for (const tabName of ["Calendar", "Insights", "Goals"]) await app.navigate(tabName);
+  for (const tabName of ["Calendar", "Insights", "Home"]) await app.navigate(tabName);
+  await app.navigate("ListDetail", { listId: LIST_ID });
   await app.navigate("EntryEditor", { listId: LIST_ID });
   return app;
 }
@@ -58,10 +59,10 @@ it("re-renders no hidden tab when an entry is saved", async () => {
 });
 
 it("updates a hidden tab when it is shown again", async () => {
-  const app = await renderWithVisitedTabs();
+  await renderWithVisitedTabs();
   await press("3", "Save purchase");
 
-  await app.navigate("Home");
+  await press("Back");
 
   expectText("$36.00");
 });
