@@ -114,9 +114,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
+    gap: SPACING.sm,
     paddingVertical: 14,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  ideasCard: { paddingRight: 14 },
+  ideasCard: { paddingLeft: SPACING.lg, paddingRight: 14 },
   ideasTile: { width: 68, height: 68, borderRadius: RADIUS.cover },
 });
