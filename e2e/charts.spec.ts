@@ -16,6 +16,16 @@ test("touching the chart selects the nearest week", async ({ app, page }) => {
   );
 });
 
+test("tapping a day on a small phone scrolls its entries into view", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ sample: "Typical" });
+  await app.navigate("Tabs", { screen: "Calendar" });
+
+  await app.press(/^Wednesday 13 January/);
+
+  await expect(app.getText("Dog walking")).toBeInViewport();
+});
+
 test("a Money Story prints a note with markup as typed", async ({ app, page }) => {
   await app.launch({
     journal: { lists: [buildList()], entries: [buildPurchase({ note: "<b>1 & 2</b>" })] },

@@ -6,7 +6,7 @@ import type { Coordinate } from "@/domain/reports/chartGeometry";
 
 export interface MarkerStyle {
   /** Distinguishes kinds of marker without relying on `color`. */
-  shape: "circle" | "square" | "diamond";
+  shape: "circle" | "ring" | "square" | "diamond";
   color: string;
 }
 
@@ -17,14 +17,15 @@ interface ChartMarkerProps extends MarkerStyle {
 }
 
 export function ChartMarker({ shape, color, center, size = 13 }: ChartMarkerProps): ReactElement {
-  const theme = useTheme();
+  const { surface } = useTheme();
+  const [backgroundColor, borderColor] = shape === "ring" ? [surface, color] : [color, surface];
 
   return (
     <View
       style={[
         styles.marker,
         styles[shape],
-        { width: size, height: size, backgroundColor: color, borderColor: theme.surface },
+        { width: size, height: size, backgroundColor, borderColor },
         center && { position: "absolute", left: center.x - size / 2, top: center.y - size / 2 },
       ]}
     />
@@ -34,6 +35,7 @@ export function ChartMarker({ shape, color, center, size = 13 }: ChartMarkerProp
 const styles = StyleSheet.create({
   marker: { borderWidth: 2 },
   circle: { borderRadius: "50%" },
+  ring: { borderRadius: "50%", borderWidth: 3 },
   square: { borderRadius: 3 },
   diamond: { borderRadius: 3, transform: [{ rotate: "45deg" }] },
 });

@@ -7,11 +7,12 @@ import type { ChartGeometry } from "@/domain/reports/chartGeometry";
 
 import { ChartMarker, type MarkerStyle } from "./ChartMarker";
 import { ChartText, useChartTextMetrics } from "./ChartText";
+import { ReferenceLine } from "./ReferenceLine";
 
 interface ChartPlotProps {
   geometry: ChartGeometry;
   points: readonly { marker?: MarkerStyle }[];
-  referenceLabel?: string;
+  hasReference: boolean;
 }
 
 const AXIS_LABEL_WIDTH = 100;
@@ -20,7 +21,7 @@ const AXIS_LABEL_WIDTH = 100;
 export const ChartPlot = memo(function ChartPlot({
   geometry,
   points,
-  referenceLabel,
+  hasReference,
 }: ChartPlotProps): ReactElement {
   const theme = useTheme();
   const { lineHeight } = useChartTextMetrics();
@@ -36,13 +37,7 @@ export const ChartPlot = memo(function ChartPlot({
         <Path d={valueTicks.map(({ y }) => getRulePath(y)).join("")} stroke={theme.border} />
         {zeroY < plot.bottom && <Path d={getRulePath(zeroY)} stroke={theme.textSecondary} />}
         <Path d={geometry.areaPath} fill={theme.accent} fillOpacity={0.13} />
-        {referenceLabel !== undefined && (
-          <Path
-            d={getRulePath(geometry.referenceY)}
-            stroke={theme.textSecondary}
-            strokeDasharray="4 4"
-          />
-        )}
+        {hasReference && <ReferenceLine path={getRulePath(geometry.referenceY)} />}
         <Path
           d={geometry.linePath}
           fill="none"
@@ -66,11 +61,6 @@ export const ChartPlot = memo(function ChartPlot({
           {label}
         </ChartText>
       ))}
-      {referenceLabel !== undefined && (
-        <ChartText style={[styles.referenceLabel, { left: plot.left }]}>
-          --- {referenceLabel}
-        </ChartText>
-      )}
       {points.map(
         ({ marker = defaultMarker }, index) =>
           marker && <ChartMarker key={index} {...marker} center={coordinates[index]} />,
@@ -82,5 +72,4 @@ export const ChartPlot = memo(function ChartPlot({
 const styles = StyleSheet.create({
   label: { position: "absolute", left: 0 },
   axisLabel: { position: "absolute", bottom: 0, width: AXIS_LABEL_WIDTH },
-  referenceLabel: { position: "absolute", top: -4 },
 });

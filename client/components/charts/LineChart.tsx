@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { useLocale } from "@/context/DeviceSettingsContext";
-import { formatAmount } from "@/domain/format/moneyFormat";
+import { formatBalance } from "@/domain/format/moneyFormat";
 import {
   findNearestIndex,
   getChartGeometry,
@@ -11,11 +11,11 @@ import {
 } from "@/domain/reports/chartGeometry";
 
 import { AppText } from "../AppText";
-import { IconButton } from "../IconButton";
 import { HStack, VStack } from "../Stack";
 import type { MarkerStyle } from "./ChartMarker";
 import { ChartPlot } from "./ChartPlot";
 import { useChartTextMetrics } from "./ChartText";
+import { StepButtons } from "./StepButtons";
 import { ValueBubble } from "./ValueBubble";
 
 export interface LineChartPoint extends ChartPoint {
@@ -68,7 +68,7 @@ export function LineChart({
   const lastIndex = points.length - 1;
   const index = Math.max(Math.min(pickedIndex ?? defaultIndex ?? lastIndex, lastIndex), 0);
   const { valueMinor, description, marker } = points[index];
-  const amountText = formatAmount(valueMinor, currency, locale);
+  const amountText = formatBalance(valueMinor, currency, locale);
 
   function handleTouch({ nativeEvent }: GestureResponderEvent): void {
     setPickedIndex(findNearestIndex(geometry.coordinates, nativeEvent.locationX));
@@ -96,7 +96,11 @@ export function LineChart({
         <View aria-hidden style={styles.canvas}>
           {width > 0 && (
             <>
-              <ChartPlot geometry={geometry} points={points} referenceLabel={reference?.label} />
+              <ChartPlot
+                geometry={geometry}
+                points={points}
+                hasReference={reference !== undefined}
+              />
               <ValueBubble label={amountText} geometry={geometry} index={index} marker={marker} />
             </>
           )}
@@ -109,19 +113,11 @@ export function LineChart({
             {description}
           </AppText>
         </VStack>
-        <IconButton
-          icon="chevron-left"
-          variant="tonal"
-          accessibilityLabel="Earlier point"
-          disabled={index === 0}
-          onPress={() => setPickedIndex(index - 1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          variant="tonal"
-          accessibilityLabel="Later point"
-          disabled={index === lastIndex}
-          onPress={() => setPickedIndex(index + 1)}
+        <StepButtons
+          unitName="point"
+          hasPrevious={index > 0}
+          hasNext={index < lastIndex}
+          onStep={(offset) => setPickedIndex(index + offset)}
         />
       </HStack>
     </VStack>

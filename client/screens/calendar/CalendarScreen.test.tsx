@@ -70,6 +70,15 @@ it("follows today into a new month", async () => {
   expect(getControl("Monday 1 February, today, reset day")).toBeChecked();
 });
 
+it("returns to the same year of Year in View on Back", async () => {
+  await renderApp({ journal: JOURNAL, options: { Plus: "active" }, route: ["YearInView"] });
+  await press(/^List,/, "Games", "Previous year", "November, $9.99 spent");
+
+  await press("Back");
+
+  expectText("$9.99 spent in 2026.");
+});
+
 it("opens on the list and the month that were tapped in Year in View", async () => {
   const app = await openCalendar({ options: { Plus: "active" } });
   await press(/^List,/, "All USD lists");

@@ -1,51 +1,48 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { EntryList } from "@/components/EntryList";
-import { Accent, Headline } from "@/components/Headline";
-import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
-import { HStack, VStack } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { getYear, type IsoMonth } from "@/domain/dates";
+import { getYear, type IsoDate, type IsoMonth } from "@/domain/dates";
 import { formatMonthName } from "@/domain/reports/yearOverview";
 import type { Entry } from "@/domain/schemas/entry";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
-import type { TabScreenProps } from "@/navigation/routes";
+import type { RootStackScreenProps, TabScreenProps } from "@/navigation/routes";
 
 import { DayHeader } from "./DayHeader";
 import { MonthCard } from "./MonthCard";
 import { ScopeChip } from "./ScopeChip";
-import { useCalendar, type CalendarState } from "./useCalendar";
+import { useCalendar } from "./useCalendar";
+import { useDayScroll } from "./useDayScroll";
 import { ListEntryRow } from "../shared/ListEntryRow";
 import { NoListsState } from "../shared/NoListsState";
+import { SpendingHeader } from "../shared/SpendingHeader";
 import { useListSelection, type ListSelection } from "../shared/useListSelection";
 
-function MonthHeadline({ calendar }: { calendar: CalendarState }): ReactElement {
-  const today = useToday();
-  const { formatAmount } = useMoneyFormat(calendar.currency);
-  const { month, spentMinor } = calendar.grid;
-  // The short form keeps the sentence on one line, so the arrows below it do not move.
-  const monthName = formatMonthName(month, getYear(month) === getYear(today) ? "MMMM" : "MMM yyyy");
-
-  return (
-    <Headline aria-live="polite">
-      <Accent>{spentMinor > 0 ? formatAmount(spentMinor) : "Nothing"}</Accent> spent in {monthName}.
-    </Headline>
-  );
-}
+type CalendarScreenProps = TabScreenProps<"Calendar"> | RootStackScreenProps<"CalendarMonth">;
 
 function Calendar({
   selection,
   navigation,
   route,
-}: TabScreenProps<"Calendar"> & { selection: ListSelection }): ReactElement {
+}: CalendarScreenProps & { selection: ListSelection }): ReactElement {
   const calendar = useCalendar(selection, route.params);
-  const { displayedLists, targetMonths } = calendar;
+  const { displayedLists, grid, targetMonths, selectDate } = calendar;
+  const { listRef, measureDayHeader, scrollToDay } = useDayScroll();
+  const isCurrentYear = getYear(grid.month) === getYear(useToday());
+
+  const showDate = useCallback(
+    (date: IsoDate) => {
+      selectDate(date);
+      scrollToDay();
+    },
+    [selectDate, scrollToDay],
+  );
 
   /** Null follows the current month across midnight. */
   function showMonth(month: IsoMonth | null): void {
-    calendar.selectDate(null);
+    selectDate(null);
     navigation.setParams({ month: month ?? undefined });
   }
 
@@ -56,48 +53,52 @@ function Calendar({
 
   return (
     <EntryList
+      listRef={listRef}
       entries={calendar.selectedEntries}
       renderRow={renderRow}
       hasDayLabels={false}
       header={
         <VStack gap="md">
-          <MonthHeadline calendar={calendar} />
-          <HStack gap="sm">
-            <View style={styles.scope}>
+          <SpendingHeader
+            spentMinor={grid.spentMinor}
+            currency={calendar.currency}
+            // The short form keeps the sentence on one line, so the arrows below it do not move.
+            rangeName={formatMonthName(grid.month, isCurrentYear ? "MMMM" : "MMM yyyy")}
+            listChip={
               <ScopeChip
                 lists={selection.lists}
                 displayedLists={displayedLists}
                 onChange={(scope) => navigation.setParams(scope)}
               />
-            </View>
-            <IconButton
-              icon="chevron-left"
-              variant="tonal"
-              accessibilityLabel="Previous month"
-              disabled={targetMonths.previous === null}
-              onPress={() => showMonth(targetMonths.previous)}
-            />
-            <IconButton
-              icon="chevron-right"
-              variant="tonal"
-              accessibilityLabel="Next month"
-              disabled={targetMonths.next === null}
-              onPress={() => showMonth(targetMonths.next)}
-            />
-          </HStack>
-          <MonthCard calendar={calendar} onShowToday={() => showMonth(null)} />
-          <DayHeader calendar={calendar} />
+            }
+            unitName="month"
+            hasPrevious={targetMonths.previous !== null}
+            hasNext={targetMonths.next !== null}
+            onStep={(offset) => showMonth(offset < 0 ? targetMonths.previous : targetMonths.next)}
+          />
+          <MonthCard
+            calendar={calendar}
+            onSelectDate={showDate}
+            onShowToday={() => showMonth(null)}
+          />
+          <View onLayout={measureDayHeader}>
+            <DayHeader calendar={calendar} />
+          </View>
         </VStack>
       }
     />
   );
 }
 
-export function CalendarScreen(props: TabScreenProps<"Calendar">): ReactElement {
+export function CalendarScreen(props: CalendarScreenProps): ReactElement {
   const selection = useListSelection(props.route.params?.listId);
 
   return (
-    <Screen title="Calendar" kind="tab" isScrollable={!selection}>
+    <Screen
+      title="Calendar"
+      kind={props.route.name === "Calendar" ? "tab" : "pushed"}
+      isScrollable={!selection}
+    >
       {selection ? (
         <Calendar {...props} selection={selection} />
       ) : (
@@ -106,5 +107,3 @@ export function CalendarScreen(props: TabScreenProps<"Calendar">): ReactElement 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ scope: { flexShrink: 1, marginRight: "auto" } });

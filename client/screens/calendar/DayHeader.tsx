@@ -50,8 +50,8 @@ export function DayHeader({ calendar }: { calendar: CalendarState }): ReactEleme
 
   return (
     <VStack>
-      <HStack wrap justify="space-between" style={styles.row}>
-        <SectionLabel>{dayName}</SectionLabel>
+      <HStack gap="sm" style={styles.row}>
+        <SectionLabel style={styles.label}>{dayName}</SectionLabel>
         {writableLists.length > 0 && (
           <Chip
             label="Add"
@@ -69,10 +69,6 @@ export function DayHeader({ calendar }: { calendar: CalendarState }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    alignContent: "center",
-    columnGap: SPACING.sm,
-    marginBottom: SPACING.sm,
-  },
+  row: { minHeight: MIN_TOUCH_SIZE, marginBottom: SPACING.sm },
+  label: { flex: 1 },
 });

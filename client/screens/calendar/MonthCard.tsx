@@ -9,7 +9,7 @@ import { HStack, VStack } from "@/components/Stack";
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
-import { DAYS_PER_WEEK, listWeekdays } from "@/domain/dates";
+import { DAYS_PER_WEEK, listWeekdays, type IsoDate } from "@/domain/dates";
 import { formatMonth, formatWeekday } from "@/domain/format/dateFormat";
 
 import { DayCell } from "./DayCell";
@@ -18,6 +18,7 @@ import type { CalendarState } from "./useCalendar";
 
 interface MonthCardProps {
   calendar: CalendarState;
+  onSelectDate: (date: IsoDate) => void;
   onShowToday: () => void;
 }
 
@@ -25,10 +26,10 @@ const MIN_CARD_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2 * BORDER_WIDTH;
 const MAX_PADDING = 6;
 
 /** On a narrow phone the card drops its padding, then enters the margins, to keep the touch size. */
-export function MonthCard({ calendar, onShowToday }: MonthCardProps): ReactElement {
+export function MonthCard({ calendar, onSelectDate, onShowToday }: MonthCardProps): ReactElement {
   const today = useToday();
   const { firstWeekday } = useLocale();
-  const { grid, currency, resetDates, selectedDate, selectDate, targetMonths } = calendar;
+  const { grid, currency, resetDates, selectedDate, targetMonths } = calendar;
   const sideSpace = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_MARGIN;
   const insets =
     sideSpace < 0
@@ -55,7 +56,7 @@ export function MonthCard({ calendar, onShowToday }: MonthCardProps): ReactEleme
                     currency={currency}
                     isResetDay={resetDates.has(day.date)}
                     isSelected={day.date === selectedDate}
-                    onSelect={selectDate}
+                    onSelect={onSelectDate}
                   />
                 )}
               </VStack>

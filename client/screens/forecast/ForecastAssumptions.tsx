@@ -21,8 +21,8 @@ function describeAllowances({ forecast, list }: ForecastProps, today: IsoDate): 
   const changeDate = getSettingsRange(list, endDay.date).startDate;
   const sentences = [
     allowanceCount === 0
-      ? "None arrives in this time."
-      : `${formatCount(allowanceCount, "allowance")}, paid on time.`,
+      ? "None arrives by then."
+      : `${formatCount(allowanceCount, "allowance")} still to come.`,
     changeDate > today &&
       changeDate > list.startDate &&
       `Your change from ${formatShortDate(changeDate, today)} is included.`,
@@ -51,7 +51,7 @@ export function ForecastAssumptions(props: ForecastProps): ReactElement {
           value={formatAmount(-forecast.billTotalMinor)}
           description={
             includedBills.length === 0
-              ? "None to pay in this time."
+              ? "None due by then."
               : `${formatCount(includedBills.length, "payment")}: ${formatBillNames(includedBills)}.`
           }
         />
@@ -61,7 +61,7 @@ export function ForecastAssumptions(props: ForecastProps): ReactElement {
           description={
             spendingSample
               ? `About ${formatAmount(spendingSample.dailyAverageMinor)} a day, your average over the last ${spendingSample.dayCount} days, leaving out bills.`
-              : `It takes ${MIN_SAMPLE_DAY_COUNT} days of this list to learn what you usually spend.`
+              : `It counts once this list is ${MIN_SAMPLE_DAY_COUNT} days old.`
           }
         />
         {discardedMinor !== 0 && (

@@ -1,10 +1,9 @@
 import { useMemo, type ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { ChartHeader } from "@/components/charts/ChartHeader";
 import { ChartMarker, type MarkerStyle } from "@/components/charts/ChartMarker";
 import { LineChart, type LineChartPoint } from "@/components/charts/LineChart";
-import { HStack } from "@/components/Stack";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
 import type { IsoDate } from "@/domain/dates";
@@ -15,11 +14,11 @@ import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 const MARKERS = {
   Allowance: { shape: "square", colorIndex: 2 },
   Bill: { shape: "diamond", colorIndex: 1 },
-  "Allowance and bill": { shape: "diamond", colorIndex: 4 },
+  "Allowance and bill": { shape: "ring", colorIndex: 4 },
 } as const;
 
 /** More markers than this, as with a daily allowance, would cover the line. */
-const MAX_ALLOWANCE_MARKER_COUNT = 15;
+const MAX_ALLOWANCE_MARKER_COUNT = 7;
 
 type MarkerName = keyof typeof MARKERS;
 
@@ -80,18 +79,13 @@ export function ForecastChart({ forecast, currency }: ForecastChartProps): React
 
   return (
     <Card>
-      {markerNames.length > 0 && (
-        <HStack wrap gap="lg" aria-hidden>
-          {markerNames.map((name) => (
-            <HStack key={name} gap="xs">
-              <ChartMarker {...getMarkerStyle(name, chartColors)} />
-              <AppText variant="caption" color="textSecondary">
-                {name}
-              </AppText>
-            </HStack>
-          ))}
-        </HStack>
-      )}
+      <ChartHeader
+        title="Day by day"
+        legendItems={markerNames.map((name) => ({
+          label: name,
+          symbol: <ChartMarker {...getMarkerStyle(name, chartColors)} />,
+        }))}
+      />
       <LineChart
         points={points}
         currency={currency}

@@ -15,7 +15,7 @@ import { TrendCard } from "./TrendCard";
 import { ListChip } from "../shared/ListChip";
 import { NoListsState } from "../shared/NoListsState";
 import { NotStartedState } from "../shared/NotStartedState";
-import { ReportRangeChip } from "../shared/ReportRangeChip";
+import { ReportFilters } from "../shared/ReportFilters";
 import { useListSelection, type ListSelection } from "../shared/useListSelection";
 import { useSpendingReport } from "../shared/useSpendingReport";
 
@@ -46,10 +46,7 @@ function Insights({ selection, onChangeList }: InsightsProps): ReactElement {
         <Accent>{accent}</Accent>
         {suffix}
       </Headline>
-      <ChipGroup>
-        {listChip}
-        <ReportRangeChip {...reportState} />
-      </ChipGroup>
+      <ReportFilters listChip={listChip} {...reportState} />
       {report.spentMinor === 0 ? (
         <NoSpendingState {...reportState} />
       ) : (

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { Accent } from "@/components/Headline";
 import { isSpending } from "@/domain/spending";
 
 import type { ReportState } from "../shared/useSpendingReport";
@@ -14,7 +15,11 @@ export function NoSpendingState({ context, selectRange }: ReportState): ReactEle
   if (entries.some(isSpending)) {
     return (
       <EmptyState
-        title="A quiet stretch."
+        title={
+          <>
+            A <Accent>quiet stretch</Accent>.
+          </>
+        }
         message="This list’s purchases are on other dates."
         gradientName="green"
       >
@@ -25,7 +30,11 @@ export function NoSpendingState({ context, selectRange }: ReportState): ReactEle
   if (list.archived) {
     return (
       <EmptyState
-        title="Nothing to chart."
+        title={
+          <>
+            No charts <Accent>for this one</Accent>.
+          </>
+        }
         message="This list was archived with no purchases."
         gradientName="green"
       />
@@ -33,7 +42,11 @@ export function NoSpendingState({ context, selectRange }: ReportState): ReactEle
   }
   return (
     <EmptyState
-      title="Your charts start here."
+      title={
+        <>
+          Your charts <Accent>start here</Accent>.
+        </>
+      }
       message="Write down a purchase and you’ll see when and where your money goes."
       gradientName="green"
     >

@@ -14,7 +14,7 @@ import { ListChip } from "../shared/ListChip";
 import { NoListsState } from "../shared/NoListsState";
 import { NotStartedState } from "../shared/NotStartedState";
 import { PlusGate } from "../shared/PlusGate";
-import { ReportRangeChip } from "../shared/ReportRangeChip";
+import { ReportFilters } from "../shared/ReportFilters";
 import { useListSelection, type ListSelection } from "../shared/useListSelection";
 import { useSpendingReport } from "../shared/useSpendingReport";
 
@@ -59,10 +59,7 @@ function StoryComposer({ selection, onChangeList }: StoryComposerProps): ReactEl
       <Headline>
         Turn a list into <Accent>a story</Accent>.
       </Headline>
-      <ChipGroup>
-        {listChip}
-        <ReportRangeChip {...reportState} />
-      </ChipGroup>
+      <ReportFilters listChip={listChip} {...reportState} />
       <StoryPreview {...reportState} />
       <Notice
         tone="info"

@@ -24,7 +24,7 @@ function listContents(report: SpendingReport): string {
   const contents = [
     report.spentMinor > 0 && "2 charts",
     entryCount > MAX_STORY_ENTRIES
-      ? `latest ${MAX_STORY_ENTRIES} entries`
+      ? `latest ${formatCount(MAX_STORY_ENTRIES, "entry", "entries")}`
       : formatCount(entryCount, "entry", "entries"),
     photoCount > 0 && formatCount(photoCount, "photo"),
   ];

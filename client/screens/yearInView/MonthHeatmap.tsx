@@ -82,13 +82,15 @@ export function HeatmapLegend(): ReactElement {
   const theme = useTheme();
 
   return (
-    <HStack wrap gap="xs" justify="center" aria-hidden>
+    <HStack wrap gap="sm" justify="center" aria-hidden>
       <AppText variant="caption" color="textSecondary">
         No spending
       </AppText>
-      {getLevelColors(theme).map((color) => (
-        <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
-      ))}
+      <HStack gap="xs">
+        {getLevelColors(theme).map((color) => (
+          <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
+        ))}
+      </HStack>
       <AppText variant="caption" color="textSecondary">
         Most
       </AppText>

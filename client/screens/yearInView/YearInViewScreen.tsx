@@ -1,22 +1,19 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Accent, Headline } from "@/components/Headline";
-import { IconButton } from "@/components/IconButton";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Screen } from "@/components/Screen";
 import { HStack } from "@/components/Stack";
-import { getYear, type IsoMonth } from "@/domain/dates";
+import { getYear } from "@/domain/dates";
 import { getRecordedRange } from "@/domain/reports/reportRange";
 import { describePeakMonth, getYearOverview } from "@/domain/reports/yearOverview";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { HeatmapLegend } from "./MonthHeatmap";
 import { MonthTile } from "./MonthTile";
 import { ListChip } from "../shared/ListChip";
 import { NoListsState } from "../shared/NoListsState";
 import { PlusGate } from "../shared/PlusGate";
+import { SpendingHeader } from "../shared/SpendingHeader";
 import { useListSelection, type ListSelection } from "../shared/useListSelection";
 import { useReportContext } from "../shared/useReportContext";
 
@@ -29,53 +26,35 @@ function YearGrid({ selection, onChangeList }: YearGridProps): ReactElement {
   const navigation = useNavigation();
   const list = selection.selectedList;
   const context = useReportContext(list);
-  const { formatAmount } = useMoneyFormat(list.currency);
   const [pickedYear, setPickedYear] = useState<number | null>(null);
 
   const { startDate, endDate } = getRecordedRange(context);
   const [firstYear, lastYear] = [startDate, endDate].map(getYear);
   const year = Math.min(Math.max(pickedYear ?? lastYear, firstYear), lastYear);
   const overview = useMemo(() => getYearOverview(year, context), [year, context]);
-  const remarks = [describePeakMonth(overview, context), "Tap a month to open it in Calendar."];
-
-  function openMonth(month: IsoMonth): void {
-    navigation.dispatch(
-      StackActions.popTo("Tabs", { screen: "Calendar", params: { listId: list.id, month } }),
-    );
-  }
+  const remarks = [describePeakMonth(overview, context), "Tap a month to see each day."];
 
   return (
     <>
-      <Headline aria-live="polite">
-        <Accent>{overview.spentMinor > 0 ? formatAmount(overview.spentMinor) : "Nothing"}</Accent>{" "}
-        spent in {year}.
-      </Headline>
-      <HStack gap="sm">
-        <View style={styles.listChip}>
-          <ListChip {...selection} onChange={onChangeList} />
-        </View>
-        <IconButton
-          icon="chevron-left"
-          variant="tonal"
-          accessibilityLabel="Previous year"
-          disabled={year === firstYear}
-          onPress={() => setPickedYear(year - 1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          variant="tonal"
-          accessibilityLabel="Next year"
-          disabled={year === lastYear}
-          onPress={() => setPickedYear(year + 1)}
-        />
-      </HStack>
+      <SpendingHeader
+        spentMinor={overview.spentMinor}
+        currency={list.currency}
+        rangeName={String(year)}
+        listChip={<ListChip {...selection} onChange={onChangeList} />}
+        unitName="year"
+        hasPrevious={year > firstYear}
+        hasNext={year < lastYear}
+        onStep={(offset) => setPickedYear(year + offset)}
+      />
       <HStack wrap gap="sm" align="stretch">
         {overview.months.map((grid, index) => (
           <MonthTile
             key={index}
             grid={grid}
             context={context}
-            onPress={() => openMonth(grid.month)}
+            onPress={() =>
+              navigation.navigate("CalendarMonth", { listId: list.id, month: grid.month })
+            }
           />
         ))}
       </HStack>
@@ -101,5 +80,3 @@ export function YearInViewScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ listChip: { flexShrink: 1, marginRight: "auto" } });
