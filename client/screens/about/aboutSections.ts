@@ -11,15 +11,21 @@ export const ABOUT_SECTIONS: readonly AboutSection[] = [
     rows: [
       {
         icon: "smartphone",
-        label: "It stays on this phone",
+        label: "We never see what you write",
         description:
-          "There’s no account, bank connection, ads or analytics. We never see what you write.",
+          "Your journal is saved on this phone. There’s no account, bank connection, ads or analytics.",
       },
       {
         icon: "upload",
         label: "A new phone needs your backup",
         description:
-          "We don’t have a copy of your journal. Save a backup file somewhere safe before you switch phones or delete the app.",
+          "We have no copy, and Tuckjar asks your phone to leave your journal and photos out of its cloud backup. Save a backup file somewhere safe before you switch phones or delete the app.",
+      },
+      {
+        icon: "grid",
+        label: "Others can see your widgets",
+        description:
+          "Anyone who sees your home screen sees your widgets’ list names and amounts. App lock hides them.",
       },
       {
         icon: "share-2",

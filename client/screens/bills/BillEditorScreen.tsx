@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { Accent, Headline } from "@/components/Headline";
+import { MissingRecordState } from "@/components/MissingRecordState";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useToday } from "@/context/TodayContext";
@@ -47,13 +47,20 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
   );
 }
 
-export function BillEditorScreen({ route }: RootStackScreenProps<"BillEditor">): ReactElement {
+export function BillEditorScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<"BillEditor">): ReactElement {
   const bill = useBills().bills.find(({ id }) => id === route.params?.billId);
 
   if (route.params && !bill) {
     return (
       <Screen title="Edit bill" kind="editor">
-        <EmptyState title="This bill is gone." message="It was deleted, or replaced by a backup." />
+        <MissingRecordState
+          recordName="bill"
+          buttonLabel="Go back"
+          onPress={() => navigation.goBack()}
+        />
       </Screen>
     );
   }

@@ -52,6 +52,26 @@ function MenuBillRow({ occurrence, isInactive }: MenuBillRowProps): ReactElement
   return <BillRow bill={bill} dueDate={isInactive ? null : dueDate} onPress={openMenu} />;
 }
 
+interface BillGroupProps {
+  title: string;
+  occurrences: readonly BillOccurrence[];
+  isInactive?: boolean;
+}
+
+function BillGroup({ title, occurrences, isInactive }: BillGroupProps): ReactElement | null {
+  if (occurrences.length === 0) return null;
+  return (
+    <VStack gap="sm">
+      <SectionLabel>{title}</SectionLabel>
+      <RowGroup>
+        {occurrences.map((occurrence) => (
+          <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} isInactive={isInactive} />
+        ))}
+      </RowGroup>
+    </VStack>
+  );
+}
+
 export function BillSections({
   plan: { dueSoon, dueLater, inactive },
 }: {
@@ -67,26 +87,8 @@ export function BillSections({
           ))}
         </VStack>
       )}
-      {dueLater.length > 0 && (
-        <VStack gap="sm">
-          <SectionLabel>Coming up</SectionLabel>
-          <RowGroup>
-            {dueLater.map((occurrence) => (
-              <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} />
-            ))}
-          </RowGroup>
-        </VStack>
-      )}
-      {inactive.length > 0 && (
-        <VStack gap="sm">
-          <SectionLabel>Paused</SectionLabel>
-          <RowGroup>
-            {inactive.map((occurrence) => (
-              <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} isInactive />
-            ))}
-          </RowGroup>
-        </VStack>
-      )}
+      <BillGroup title="Coming up" occurrences={dueLater} />
+      <BillGroup title="Paused" occurrences={inactive} isInactive />
     </>
   );
 }

@@ -20,6 +20,7 @@ import { Drawing } from "@/illustrations/Drawing";
 import { BillRow } from "./BillRow";
 import { BillSections } from "./BillSections";
 import { BillSummary } from "./BillSummary";
+import { PaywallButton } from "../shared/PaywallButton";
 import { PLUS_FEATURES } from "../shared/plusFeatures";
 import { PlusGate } from "../shared/PlusGate";
 
@@ -44,17 +45,11 @@ function NoBillsState(): ReactElement {
 
 /** Shows no overdue dates, because they cannot be recorded or skipped without Plus. */
 function ReadOnlyBills({ plan }: { plan: BillPlan }): ReactElement {
-  const navigation = useNavigation();
   const today = useToday();
   const { hasEnded } = usePlus();
 
   return (
-    <Screen
-      title={TITLE}
-      footer={
-        <Button label="See Plus" icon="star" onPress={() => navigation.navigate("Paywall")} />
-      }
-    >
+    <Screen title={TITLE} footer={<PaywallButton />}>
       <VStack gap="sm">
         <Headline>
           Your bills are <Accent>still here</Accent>.

@@ -3,19 +3,27 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RowGroup } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { HStack } from "@/components/Stack";
-import { SPACING } from "@/constants/layout";
+import { GradientTile } from "@/components/GradientTile";
+import { HStack, VStack } from "@/components/Stack";
+import { RADIUS, SPACING } from "@/constants/layout";
+import { Drawing } from "@/illustrations/Drawing";
 
 import { PLUS_FEATURES } from "../shared/plusFeatures";
 
 export function FeatureList(): ReactElement {
   return (
     <RowGroup>
-      {Object.values(PLUS_FEATURES).map(({ icon, benefit }) => (
-        <HStack key={benefit} gap="md" style={styles.row}>
-          <Icon name={icon} size={18} color="accent" />
-          <AppText style={styles.label}>{benefit}</AppText>
+      {Object.values(PLUS_FEATURES).map(({ name, summary, gradientName, draw }) => (
+        <HStack key={name} accessible gap="md" style={styles.row}>
+          <GradientTile gradientName={gradientName} style={styles.thumbnail}>
+            <Drawing markup={draw()} size={36} />
+          </GradientTile>
+          <VStack fill>
+            <AppText variant="bodyStrong">{name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {summary}
+            </AppText>
+          </VStack>
         </HStack>
       ))}
     </RowGroup>
@@ -23,6 +31,6 @@ export function FeatureList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
-  label: { flex: 1 },
+  row: { paddingHorizontal: SPACING.md, paddingVertical: 7 },
+  thumbnail: { padding: 2, borderRadius: RADIUS.cover },
 });

@@ -106,7 +106,7 @@ it("loads the prices on a retry after being offline", async () => {
 
   await press("Try again");
 
-  expectText("$9.99 a year");
+  expectText("Start Plus for $9.99 a year");
 });
 
 describe("restore", () => {

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -10,7 +9,7 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
-import { useIsCompact } from "@/components/useIsCompact";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { useServices } from "@/context/ServicesContext";
 import { usePlus } from "@/hooks/usePlus";
 
@@ -22,13 +21,12 @@ import { usePurchaseActions } from "./usePurchaseActions";
 
 interface PaywallLayoutProps {
   headline: ReactNode;
+  subtitle: string;
   footer: ReactNode;
   children: ReactNode;
 }
 
-const MIN_UNSCROLLED_HEIGHT = 700;
-
-function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): ReactElement {
+function PaywallLayout({ headline, subtitle, footer, children }: PaywallLayoutProps): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -51,6 +49,9 @@ function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): Reac
           Tuckjar Plus
         </AppText>
         <Headline align="center">{headline}</Headline>
+        <AppText variant="caption" color="textSecondary" align="center" maxScale={1.4}>
+          {subtitle}
+        </AppText>
       </VStack>
       {children}
     </HeroScreen>
@@ -64,9 +65,8 @@ function PlusOffer(): ReactElement {
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const product = products.find(({ id }) => id === selectedProductId) ?? products.at(0);
   const visibleNotice = notice ?? loadNotice;
-  const { height: windowHeight } = useWindowDimensions();
   // The button is pinned, so the choice of plan must not be hidden below the features.
-  const arePlansFirst = useIsCompact() || windowHeight < MIN_UNSCROLLED_HEIGHT;
+  const arePlansFirst = useIsShortWindow();
 
   return (
     <PaywallLayout
@@ -75,13 +75,14 @@ function PlusOffer(): ReactElement {
           See a little <Accent>further ahead</Accent>.
         </>
       }
+      subtitle="Lists, lessons and widgets are always free."
       footer={
         <>
           {visibleNotice ? (
             <Notice {...visibleNotice} />
           ) : (
             <AppText variant="caption" color="textSecondary" align="center" maxScale={1.4}>
-              Renews until you cancel. Ask whoever pays first.
+              Renews until you cancel in {storeName}.{"\n"}Check with whoever pays.
             </AppText>
           )}
           {product ? (
@@ -111,10 +112,6 @@ function PlusOffer(): ReactElement {
         />
       )}
       {arePlansFirst && <FeatureList />}
-      <AppText variant="caption" color="textSecondary" align="center">
-        Lists, lessons and widgets are always free. You can stop Plus renewing any time in{" "}
-        {storeName}.
-      </AppText>
     </PaywallLayout>
   );
 }
@@ -130,11 +127,12 @@ function PlusConfirmation(): ReactElement {
           You have <Accent>Plus</Accent>.
         </>
       }
+      subtitle="Thank you! All of this is unlocked."
       footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
     >
       <FeatureList />
-      <AppText color="textSecondary" align="center">
-        Thank you! All of this is unlocked. To cancel later, open Settings, then Tuckjar Plus.
+      <AppText variant="caption" color="textSecondary" align="center">
+        To cancel later, open Settings, then Tuckjar Plus.
       </AppText>
     </PaywallLayout>
   );

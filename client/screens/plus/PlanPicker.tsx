@@ -37,8 +37,8 @@ export function PlanPicker({
   return (
     <HStack role="radiogroup" aria-label="Plan" wrap gap="md" align="stretch">
       {products.map((product) => {
-        const { id, period } = product;
-        const { name } = TEXT_BY_PERIOD[period];
+        const { id, period, displayPrice } = product;
+        const { name, frequency } = TEXT_BY_PERIOD[period];
         const isSelected = id === selectedProductId;
         const color = isSelected ? "accent" : "textSecondary";
         return (
@@ -63,7 +63,12 @@ export function PlanPicker({
               </AppText>
               <Icon name={isSelected ? "check-circle" : "circle"} size={16} color={color} />
             </HStack>
-            <AppText variant="title">{formatPlanPrice(product)}</AppText>
+            <HStack wrap align="baseline" style={styles.price}>
+              <AppText variant="title">{displayPrice}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {frequency}
+              </AppText>
+            </HStack>
           </Touchable>
         );
       })}
@@ -76,10 +81,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: "40%",
     gap: SPACING.xs,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
+    padding: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 2,
   },
+  price: { columnGap: SPACING.xs },
   fullWidth: { flexBasis: "100%" },
 });

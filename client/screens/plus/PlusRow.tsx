@@ -6,7 +6,7 @@ import { usePlus, type PlusState } from "@/hooks/usePlus";
 
 function getStatusLabel({ isActive, hasEnded }: PlusState): string {
   if (isActive) return "Active";
-  return hasEnded ? "Ended" : "Not subscribed";
+  return hasEnded ? "Ended" : "Free plan";
 }
 
 /** The row of a `RowGroup` that shows the subscription's status and opens its screen. */

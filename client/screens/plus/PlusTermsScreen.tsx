@@ -41,7 +41,7 @@ export function PlusTermsScreen(): ReactElement {
   return (
     <Screen title="Plus terms" gap="xl">
       <Headline>
-        The small print, in <Accent>plain words</Accent>.
+        The terms, in <Accent>plain words</Accent>.
       </Headline>
       {getSections(storeName).map(({ title, text }) => (
         <VStack key={title} gap="xs">

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Card, RowGroup } from "@/components/Card";
 import { GradientTile } from "@/components/GradientTile";
 import { Accent, Headline } from "@/components/Headline";
@@ -17,25 +16,21 @@ import { usePlus, type PlusState } from "@/hooks/usePlus";
 import { Drawing } from "@/illustrations/Drawing";
 
 import { PlusRow } from "./PlusRow";
+import { PaywallButton } from "../shared/PaywallButton";
 import { PLUS_FEATURES } from "../shared/plusFeatures";
 
 const TOOLS = [
-  { feature: "bills", routeName: "Bills", name: "Bill Planner", summary: "What’s due, and when" },
-  { feature: "forecast", routeName: "Forecast", name: "Forecast", summary: "Up to 90 days ahead" },
-  {
-    feature: "yearInView",
-    routeName: "YearInView",
-    name: "Year in View",
-    summary: "12 months at a glance",
-  },
-  { feature: "moneyStory", routeName: "MoneyStory", name: "Money Story", summary: "A PDF to keep" },
+  { feature: "bills", routeName: "Bills" },
+  { feature: "forecast", routeName: "Forecast" },
+  { feature: "yearInView", routeName: "YearInView" },
+  { feature: "moneyStory", routeName: "MoneyStory" },
 ] as const;
 
-function ToolCard({ feature, routeName, name, summary }: (typeof TOOLS)[number]): ReactElement {
+function ToolCard({ feature, routeName }: (typeof TOOLS)[number]): ReactElement {
   const navigation = useNavigation();
   const { isActive } = usePlus();
   const isCompact = useIsCompact();
-  const { gradientName, draw } = PLUS_FEATURES[feature];
+  const { name, summary, gradientName, draw } = PLUS_FEATURES[feature];
 
   return (
     <Touchable
@@ -71,18 +66,10 @@ function getIntroduction({ isActive, hasEnded }: PlusState): string {
 }
 
 export function PlusToolsScreen(): ReactElement {
-  const navigation = useNavigation();
   const plus = usePlus();
 
   return (
-    <Screen
-      title="Plus tools"
-      footer={
-        !plus.isActive && (
-          <Button label="See Plus" icon="star" onPress={() => navigation.navigate("Paywall")} />
-        )
-      }
-    >
+    <Screen title="Plus tools" footer={!plus.isActive && <PaywallButton />}>
       <VStack gap="sm">
         <Headline>
           Plan ahead, <Accent>look back</Accent>.

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { Icon } from "@/components/Icon";
@@ -19,6 +18,7 @@ import { formatShortDate } from "@/domain/format/dateFormat";
 import { usePlus, type PlusState } from "@/hooks/usePlus";
 
 import { usePurchaseActions } from "./usePurchaseActions";
+import { PaywallButton } from "../shared/PaywallButton";
 
 interface StatusText {
   prefix: string;
@@ -65,8 +65,11 @@ export function SubscriptionScreen(): ReactElement {
     <Screen
       title="Tuckjar Plus"
       footer={
-        !plus.isActive && (
-          <Button label="See Plus" icon="star" onPress={() => navigation.navigate("Paywall")} />
+        (notice || !plus.isActive) && (
+          <>
+            {notice && <Notice {...notice} />}
+            {!plus.isActive && <PaywallButton />}
+          </>
         )
       }
     >
@@ -91,7 +94,6 @@ export function SubscriptionScreen(): ReactElement {
           onPress={restorePurchase}
         />
       </RowGroup>
-      {notice && <Notice {...notice} />}
       <RowGroup>
         <Row icon="file-text" label="Terms" onPress={() => navigation.navigate("PlusTerms")} />
         <Row icon="shield" label="Privacy" onPress={() => navigation.navigate("About")} />

@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
+import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
 import { formatQuoteCitation, formatQuoteSource } from "@/content/quoteArchive";
 import type { Quote } from "@/content/quotes";
@@ -63,33 +64,38 @@ export function DailyQuoteCard({ quote }: { quote: Quote }): ReactElement {
 
 export function ArchivedQuoteCard({ quote }: { quote: Quote }): ReactElement {
   const openSourceLink = useSourceLink();
+  const isCompact = useIsCompact();
 
   return (
     <Card style={styles.archivedCard}>
       <AppText variant="titleItalic">“{quote.text}”</AppText>
-      <HStack style={styles.authorRow}>
-        <VStack fill>
+      <HStack wrap align="flex-end" justify="flex-end">
+        <VStack accessible style={isCompact ? styles.fullWidth : styles.attribution}>
           <AppText variant="bodyStrong">{quote.author}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatQuoteSource(quote)}
+          </AppText>
         </VStack>
-        <IconButton
-          icon="copy"
-          accessibilityLabel={`Copy this quote by ${quote.author}`}
-          onPress={() => copyQuote(quote)}
-        />
-        <IconButton
-          icon="external-link"
-          accessibilityLabel={`Source of this quote by ${quote.author}`}
-          onPress={() => openSourceLink(quote.sourceUrl)}
-        />
+        <HStack style={styles.actions}>
+          <IconButton
+            icon="copy"
+            accessibilityLabel={`Copy this quote by ${quote.author}`}
+            onPress={() => copyQuote(quote)}
+          />
+          <IconButton
+            icon="external-link"
+            accessibilityLabel={`Source of this quote by ${quote.author}`}
+            onPress={() => openSourceLink(quote.sourceUrl)}
+          />
+        </HStack>
       </HStack>
-      <AppText variant="caption" color="textSecondary">
-        {formatQuoteSource(quote)}
-      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  archivedCard: { gap: 0, marginTop: SPACING.md },
-  authorRow: { marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
+  archivedCard: { marginTop: SPACING.md },
+  attribution: { flex: 1 },
+  fullWidth: { width: "100%" },
+  actions: { marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -48,7 +48,7 @@ export function AnswerOption({ text, mark, isSelected, onPress }: AnswerOptionPr
       <AppText variant="bodyStrong" color={appearance?.color} style={styles.text}>
         {text}
       </AppText>
-      <Icon name={appearance?.icon ?? "circle"} color={appearance?.color ?? "border"} />
+      <Icon name={appearance?.icon ?? "circle"} color={appearance?.color ?? "textSecondary"} />
     </SpringPressable>
   );
 }

@@ -7,12 +7,14 @@ import { Card, RowGroup } from "@/components/Card";
 import { Celebration } from "@/components/Celebration";
 import { GradientTile } from "@/components/GradientTile";
 import { Accent, Headline } from "@/components/Headline";
+import { IconBadge } from "@/components/Icon";
 import { Mascot } from "@/components/Mascot";
 import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { VStack } from "@/components/Stack";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { countCorrectAnswers } from "@/content/steps";
+import { useTheme } from "@/context/ThemeContext";
 
 import { SourceLinks } from "./SourceLinks";
 import type { Reader } from "./useReader";
@@ -32,6 +34,7 @@ function describeScore(correctCount: number, questionCount: number): string {
 
 export function FinishStep({ reader }: { reader: Reader }): ReactElement {
   const navigation = useNavigation();
+  const theme = useTheme();
   const { content, answers, nextContent } = reader;
   const { noun, tryItTitle } = WORDING_BY_KIND[reader.kind];
 
@@ -63,7 +66,7 @@ export function FinishStep({ reader }: { reader: Reader }): ReactElement {
             label={`Next ${noun}`}
             description={nextContent.title}
             leading={
-              <ContentCover cover={nextContent.cover} drawingSize={40} style={styles.thumbnail} />
+              <ContentCover cover={nextContent.cover} drawingSize={36} style={styles.thumbnail} />
             }
             onPress={() =>
               navigation.dispatch(StackActions.replace("Reader", { contentId: nextContent.id }))
@@ -72,7 +75,7 @@ export function FinishStep({ reader }: { reader: Reader }): ReactElement {
         )}
         <Row
           label="Start again"
-          icon="rotate-ccw"
+          leading={<IconBadge name="rotate-ccw" color={theme.accent} />}
           trailing={null}
           onPress={reader.restartContent}
         />
@@ -88,5 +91,5 @@ export function FinishStep({ reader }: { reader: Reader }): ReactElement {
 const styles = StyleSheet.create({
   celebration: { zIndex: 1 },
   banner: { padding: SPACING.lg, borderRadius: RADIUS.card },
-  thumbnail: { padding: SPACING.xs, borderRadius: RADIUS.cover },
+  thumbnail: { padding: 2, borderRadius: RADIUS.cover },
 });

@@ -6,6 +6,7 @@ import { playLightHaptic } from "@/components/haptics";
 import { MascotRemark } from "@/components/MascotRemark";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { RADIUS, SPACING } from "@/constants/layout";
 import type { Content, Question } from "@/content/schema";
 
@@ -30,6 +31,7 @@ export function QuestionStep({
   onAnswer,
   onFeedbackShown,
 }: QuestionStepProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   const [pressedIndex, setPressedIndex] = useState<number | null>(null);
   const selectedIndex = pressedIndex ?? answerIndex;
   const selectedOption = selectedIndex === undefined ? undefined : question.options[selectedIndex];
@@ -52,7 +54,10 @@ export function QuestionStep({
 
   return (
     <>
-      <ContentCover cover={content.cover} drawingSize={120} style={styles.cover} />
+      {/* In a short window, the cover would push the options out of view. */}
+      {!isShortWindow && (
+        <ContentCover cover={content.cover} drawingSize={120} style={styles.cover} />
+      )}
       <VStack gap="xs">
         <AppText variant="label" color="accent">
           Question {content.questions.indexOf(question) + 1} of {content.questions.length}

@@ -14,7 +14,7 @@ export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement
   const openSourceLink = useSourceLink();
 
   return (
-    <VStack gap="md">
+    <VStack gap="sm">
       <SectionLabel>Sources</SectionLabel>
       <RowGroup>
         {urls.map((url) => (

@@ -52,7 +52,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<"Settings">)
         {lists.length > 1 && <FirstListRow lists={lists} />}
       </RowGroup>
       <VStack gap="sm">
-        <SectionLabel>Your data stays on this phone</SectionLabel>
+        <SectionLabel>Saved on this phone</SectionLabel>
         <BackupRows />
       </VStack>
       <RowGroup>

@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +8,8 @@ import { BORDER_WIDTH, RADIUS, SPACING } from "@/constants/layout";
 import { THEMES, type Theme } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { THEME_NAMES, type ThemeName } from "@/domain/schemas/settings";
+
+import { ThemeGradient } from "../shared/ThemeGradient";
 
 interface ThemeSwatchesProps {
   value: ThemeName;
@@ -26,18 +27,11 @@ const RING_INSET = 2 * RING_WIDTH;
 
 /** A miniature of Home: the banner, the balance card and the accent. */
 function ThemePreview({ theme }: { theme: Theme }): ReactElement {
-  const [startColor, middleColor, endColor] = theme.headerGradient;
-
   return (
     <View
       style={[styles.preview, { backgroundColor: theme.background, borderColor: theme.border }]}
     >
-      <LinearGradient
-        colors={[startColor, middleColor, endColor]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.banner}
-      />
+      <ThemeGradient theme={theme} style={styles.banner} />
       <View style={[styles.card, { backgroundColor: theme.inverseSurface }]} />
       <View style={[styles.accent, { backgroundColor: theme.accent }]} />
     </View>

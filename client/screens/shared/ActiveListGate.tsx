@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { Accent } from "@/components/Headline";
 import { Mascot } from "@/components/Mascot";
 import { Screen } from "@/components/Screen";
 import { useToday } from "@/context/TodayContext";
@@ -24,7 +25,11 @@ function InactiveListScreen({ list }: { list: MoneyList }): ReactElement {
       {list.archived ? (
         <EmptyState
           figure={figure}
-          title="This list is archived."
+          title={
+            <>
+              This list is <Accent>archived</Accent>.
+            </>
+          }
           message="Bring it back to add or change anything."
         >
           <Button label="Unarchive" onPress={saveUnarchived} />
@@ -32,7 +37,11 @@ function InactiveListScreen({ list }: { list: MoneyList }): ReactElement {
       ) : (
         <EmptyState
           figure={figure}
-          title={`Starts on ${formatShortDate(list.startDate, today)}.`}
+          title={
+            <>
+              Starts on <Accent>{formatShortDate(list.startDate, today)}</Accent>.
+            </>
+          }
           message="There’s no money in this list until then."
         >
           <Button

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { MissingRecordState } from "@/components/MissingRecordState";
 import { Screen } from "@/components/Screen";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useList } from "@/hooks/useLists";
@@ -20,9 +19,11 @@ export function ListGate({ listId, children }: ListGateProps): ReactElement {
   if (list) return children(list);
   return (
     <Screen title="List removed">
-      <EmptyState title="This list is gone." message="It was deleted, or replaced by a backup.">
-        <Button label="Back to Home" onPress={() => navigation.dispatch(StackActions.popToTop())} />
-      </EmptyState>
+      <MissingRecordState
+        recordName="list"
+        buttonLabel="Back to Home"
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+      />
     </Screen>
   );
 }

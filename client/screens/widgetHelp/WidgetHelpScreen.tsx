@@ -7,7 +7,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { SectionLabel } from "@/components/SectionLabel";
-import { HStack } from "@/components/Stack";
+import { HStack, VStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
 import { useServices } from "@/context/ServicesContext";
 
@@ -35,27 +35,31 @@ export function WidgetHelpScreen(): ReactElement {
         See what’s left <Accent>at a glance</Accent>.
       </Headline>
       <WidgetSample />
-      <SectionLabel>Add a widget</SectionLabel>
-      <RowGroup>
-        {steps.map((text, index) => (
-          <StepRow key={text} stepNumber={index + 1} text={text} />
-        ))}
-      </RowGroup>
-      <SectionLabel>Good to know</SectionLabel>
-      <RowGroup>
-        <Row icon="repeat" label="Switch its list" description={changeList} />
-        <Row icon="plus-circle" label="Add entries faster" description={addEntries} />
-        <Row
-          icon="moon"
-          label="Fresh every morning"
-          description="Widgets move on to the new day by themselves, even on allowance day."
-        />
-        <Row
-          icon="lock"
-          label="Private when you want"
-          description="With app lock on, widgets say “Locked” and show no amounts."
-        />
-      </RowGroup>
+      <VStack gap="sm">
+        <SectionLabel>Add a widget</SectionLabel>
+        <RowGroup>
+          {steps.map((text, index) => (
+            <StepRow key={text} stepNumber={index + 1} text={text} />
+          ))}
+        </RowGroup>
+      </VStack>
+      <VStack gap="sm">
+        <SectionLabel>Good to know</SectionLabel>
+        <RowGroup>
+          <Row icon="repeat" label="Switch its list" description={changeList} />
+          <Row icon="plus-circle" label="Add entries faster" description={addEntries} />
+          <Row
+            icon="moon"
+            label="Fresh every morning"
+            description="Widgets move on to the new day by themselves, even on allowance day."
+          />
+          <Row
+            icon="lock"
+            label="Private when you want"
+            description="Anyone who sees your home screen sees your widgets. With app lock on, they say “Locked” and show no amounts."
+          />
+        </RowGroup>
+      </VStack>
     </Screen>
   );
 }

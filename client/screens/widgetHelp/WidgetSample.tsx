@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -18,6 +17,8 @@ import type { MoneyList } from "@/domain/schemas/list";
 import { useActiveLists } from "@/hooks/useLists";
 import { useListSummary } from "@/hooks/useListSummary";
 import { buildQuoteDay } from "@/widgets/buildSnapshot";
+
+import { ThemeGradient } from "../shared/ThemeGradient";
 
 function ListSample({ list }: { list: MoneyList }): ReactElement {
   const summary = useListSummary(list);
@@ -62,19 +63,14 @@ function QuoteSample(): ReactElement {
 
 /** Shows the first running list as a widget, or today’s quote if there is none. */
 export function WidgetSample(): ReactElement {
-  const [startColor, middleColor, endColor] = useTheme().headerGradient;
+  const theme = useTheme();
   const today = useToday();
   const list = useActiveLists().find((candidate) => getListStatus(candidate, today) === "active");
 
   return (
-    <LinearGradient
-      colors={[startColor, middleColor, endColor]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.wallpaper}
-    >
+    <ThemeGradient theme={theme} style={styles.wallpaper}>
       {list ? <ListSample list={list} /> : <QuoteSample />}
-    </LinearGradient>
+    </ThemeGradient>
   );
 }
 

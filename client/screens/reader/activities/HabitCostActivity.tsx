@@ -6,7 +6,7 @@ import { getHabitCost, WEEKS_PER_YEAR } from "@/domain/learning/activities";
 import type { ActivityProps } from "./activityProps";
 import { CoinRow } from "./CoinRow";
 import { ResultCard } from "./ResultCard";
-import { AmountRow, ValueRow } from "./StepperRow";
+import { AmountStepperRow, ValueStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
 
@@ -31,8 +31,8 @@ export function HabitCostActivity({
         <CoinRow count={timesPerWeek} />
       </ResultCard>
       <RowGroup>
-        <AmountRow label="Each time" field={price} currency={currency} />
-        <ValueRow
+        <AmountStepperRow label="Each time" field={price} currency={currency} />
+        <ValueStepperRow
           label="Times a week"
           range={{
             value: timesPerWeek,
@@ -43,7 +43,7 @@ export function HabitCostActivity({
           }}
         >
           {timesPerWeek}
-        </ValueRow>
+        </ValueStepperRow>
       </RowGroup>
     </>
   );

@@ -7,7 +7,7 @@ import { getHourlyPay } from "@/domain/learning/activities";
 import type { ActivityProps } from "./activityProps";
 import { ResultBar } from "./ResultBar";
 import { ResultCard } from "./ResultCard";
-import { AmountRow, ValueRow } from "./StepperRow";
+import { AmountStepperRow, ValueStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
 
@@ -44,9 +44,9 @@ export function HourlyPayActivity({
         <ResultBar fillRatio={getFillRatio(profitMinor, pay.value)} />
       </ResultCard>
       <RowGroup>
-        <AmountRow label="Pay" field={pay} currency={currency} />
-        <AmountRow label="Costs" field={costs} currency={currency} />
-        <ValueRow
+        <AmountStepperRow label="Pay" field={pay} currency={currency} />
+        <AmountStepperRow label="Costs" field={costs} currency={currency} />
+        <ValueStepperRow
           label="Time"
           range={{
             value: halfHourCount,
@@ -57,7 +57,7 @@ export function HourlyPayActivity({
           }}
         >
           {formatHours(halfHourCount)}
-        </ValueRow>
+        </ValueStepperRow>
       </RowGroup>
     </>
   );

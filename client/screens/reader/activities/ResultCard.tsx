@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AmountPartsText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { VStack } from "@/components/Stack";
 import { useAnnouncement } from "@/components/useAnnouncement";
+import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
 
 export interface ActivityResult {
@@ -21,9 +22,6 @@ interface ResultCardProps {
   children: ReactNode;
 }
 
-/** In a shorter window, the full-size figure pushes every field out of view. */
-const MIN_FULL_SIZE_HEIGHT = 640;
-
 export const MISSING_INPUT_MESSAGE = "Waiting for your numbers below.";
 
 const EMPTY_RESULT: ActivityResult = {
@@ -33,7 +31,7 @@ const EMPTY_RESULT: ActivityResult = {
 
 /** Sits above an activity's fields, where the keyboard does not cover it. */
 export function ResultCard({ label, result, children }: ResultCardProps): ReactElement {
-  const isWindowShort = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const { figure, caption } = result ?? EMPTY_RESULT;
   useAnnouncement(result && `${label}: ${joinAmountParts(figure)}`);
 
@@ -42,7 +40,7 @@ export function ResultCard({ label, result, children }: ResultCardProps): ReactE
       <AppText variant="label" color="onInverseSecondary">
         {label}
       </AppText>
-      <AmountPartsText parts={figure} variant={isWindowShort ? "hero" : "display"} isOnInverse />
+      <AmountPartsText parts={figure} variant={isShortWindow ? "hero" : "display"} isOnInverse />
       <VStack gap="md">
         <VStack justify="center" style={styles.picture}>
           {result && children}

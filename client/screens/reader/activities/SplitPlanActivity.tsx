@@ -12,7 +12,7 @@ import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
 
 import type { ActivityProps } from "./activityProps";
-import { AmountRow, ValueRow } from "./StepperRow";
+import { AmountStepperRow, ValueStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
 
@@ -53,9 +53,9 @@ export function SplitPlanActivity({
         ))}
       </Card>
       <RowGroup>
-        <AmountRow label="Money to split" field={amount} currency={currency} />
+        <AmountStepperRow label="Money to split" field={amount} currency={currency} />
         {PARTS.map((part, index) => (
-          <ValueRow
+          <ValueStepperRow
             key={part}
             label={PART_LABELS[part]}
             range={{
@@ -65,7 +65,7 @@ export function SplitPlanActivity({
             }}
           >
             {percents[index]}%
-          </ValueRow>
+          </ValueStepperRow>
         ))}
       </RowGroup>
     </>

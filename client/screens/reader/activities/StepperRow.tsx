@@ -5,6 +5,7 @@ import { AmountInput } from "@/components/AmountInput";
 import { AppText } from "@/components/AppText";
 import { AppTextInput } from "@/components/AppTextInput";
 import { Field } from "@/components/Field";
+import { Notice } from "@/components/Notice";
 import { HStack, VStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
 
@@ -17,7 +18,7 @@ interface LabelProps {
   groupName?: string;
 }
 
-interface ValueRowProps extends LabelProps {
+interface ValueStepperRowProps extends LabelProps {
   range: StepperRange;
   children: ReactNode;
 }
@@ -35,20 +36,23 @@ function StepperRow({
   errorMessage,
   children,
   ...labelProps
-}: ValueRowProps & { errorMessage?: string | null }): ReactElement {
+}: ValueStepperRowProps & { errorMessage?: string | null }): ReactElement {
   return (
-    <HStack style={styles.row}>
-      <VStack fill>
-        <Field label={labelProps.label} errorMessage={errorMessage}>
-          {children}
-        </Field>
+    <VStack>
+      <HStack style={styles.row}>
+        <VStack fill>
+          <Field label={labelProps.label}>{children}</Field>
+        </VStack>
+        <Stepper label={getSpokenLabel(labelProps)} range={range} />
+      </HStack>
+      <VStack style={Boolean(errorMessage) && styles.error}>
+        <Notice tone="error" message={errorMessage} />
       </VStack>
-      <Stepper label={getSpokenLabel(labelProps)} range={range} />
-    </HStack>
+    </VStack>
   );
 }
 
-export function AmountRow({
+export function AmountStepperRow({
   field,
   currency,
   ...labelProps
@@ -66,7 +70,7 @@ export function AmountRow({
   );
 }
 
-export function QuantityRow({ field, ...labelProps }: FieldRowProps): ReactElement {
+export function QuantityStepperRow({ field, ...labelProps }: FieldRowProps): ReactElement {
   return (
     <StepperRow {...labelProps} range={field} errorMessage={field.errorMessage}>
       <AppTextInput
@@ -82,7 +86,7 @@ export function QuantityRow({ field, ...labelProps }: FieldRowProps): ReactEleme
 }
 
 /** A value that changes only through its stepper. */
-export function ValueRow({ children, ...props }: ValueRowProps): ReactElement {
+export function ValueStepperRow({ children, ...props }: ValueStepperRowProps): ReactElement {
   return (
     <StepperRow {...props}>
       <AppText variant="title" style={styles.value}>
@@ -94,5 +98,6 @@ export function ValueRow({ children, ...props }: ValueRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingRight: SPACING.md },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   value: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

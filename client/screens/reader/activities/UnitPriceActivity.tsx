@@ -6,7 +6,7 @@ import { formatCount } from "@/domain/format/text";
 import { compareUnitPrices, type Pack } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
-import { AmountRow, QuantityRow } from "./StepperRow";
+import { AmountStepperRow, QuantityStepperRow } from "./StepperRow";
 import { UnitPriceResult } from "./UnitPriceResult";
 import { useAmountField, useQuantityField, type NumberField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
@@ -52,8 +52,8 @@ export function UnitPriceActivity({
         <RowGroup key={label}>
           {/* Repeats the rate, because an open keyboard scrolls the result out of view. */}
           <Row label={label} value={`${formatRate(comparison?.rates[index])} per ${unitText}`} />
-          <AmountRow groupName={label} label="price" field={price} currency={currency} />
-          <QuantityRow groupName={label} label={`${activity.unitName}s`} field={quantity} />
+          <AmountStepperRow groupName={label} label="price" field={price} currency={currency} />
+          <QuantityStepperRow groupName={label} label={`${activity.unitName}s`} field={quantity} />
         </RowGroup>
       ))}
     </>

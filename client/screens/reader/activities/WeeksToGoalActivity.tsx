@@ -8,7 +8,7 @@ import { getWeeksToGoal } from "@/domain/learning/activities";
 import type { ActivityProps } from "./activityProps";
 import { CoinRow } from "./CoinRow";
 import { ResultCard } from "./ResultCard";
-import { AmountRow } from "./StepperRow";
+import { AmountStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
 
@@ -41,8 +41,8 @@ export function WeeksToGoalActivity({
         <CoinRow count={plan?.weekCount ?? 0} />
       </ResultCard>
       <RowGroup>
-        <AmountRow label="What it costs" field={target} currency={currency} />
-        <AmountRow label="Each week" field={weekly} currency={currency} />
+        <AmountStepperRow label="What it costs" field={target} currency={currency} />
+        <AmountStepperRow label="Each week" field={weekly} currency={currency} />
       </RowGroup>
     </>
   );
