@@ -1,8 +1,8 @@
-import { buildList } from "@test/builders";
+import { buildList, buildPurchase } from "@test/builders";
 
 import { buildLongHistory } from "../../dev/samples/longHistory";
-import type { AppDriver } from "../support/AppDriver";
 import { defineScene } from "../support/scenes";
+import { openRoute, openTab } from "../support/sceneSteps";
 
 const TYPICAL = { sample: "Typical" } as const;
 const EDGE_CASES = { sample: "Edge cases" } as const;
@@ -10,20 +10,6 @@ const NO_LISTS = { journal: {} };
 const NO_ENTRIES = { journal: { lists: [buildList()] } };
 const FIVE_YEARS = { journal: buildLongHistory("2027-01-14", 1826) };
 const PLUS = { options: { Plus: "active" } };
-
-function openTab(screen: string, ...controlNames: (string | RegExp)[]) {
-  return async (app: AppDriver) => {
-    await app.navigate("Tabs", { screen });
-    await app.press(...controlNames);
-  };
-}
-
-function openScreen(name: string, ...controlNames: (string | RegExp)[]) {
-  return async (app: AppDriver) => {
-    await app.navigate(name);
-    await app.press(...controlNames);
-  };
-}
 
 defineScene("calendar", TYPICAL, openTab("Calendar", /^Wednesday 13 January/));
 defineScene(
@@ -44,24 +30,32 @@ defineScene("insights-long", EDGE_CASES, openTab("Insights"));
 defineScene("insights-range-picker", TYPICAL, openTab("Insights", /^Dates,/));
 defineScene("insights-custom-range", TYPICAL, openTab("Insights", /^Dates,/, "Pick dates"));
 defineScene("insights-no-spending", NO_ENTRIES, openTab("Insights"));
+defineScene(
+  "insights-empty-range",
+  { journal: { lists: [buildList()], entries: [buildPurchase()] } },
+  openTab("Insights", /^Dates,/, /^This week/),
+);
+defineScene("insights-archived", EDGE_CASES, openTab("Insights", /^List,/, /^Last summer/));
 defineScene("insights-not-started", EDGE_CASES, openTab("Insights", /^List,/, "Next term"));
-defineScene("insights-no-lists", NO_LISTS, openTab("Insights"));
 
-defineScene("year-in-view", { ...FIVE_YEARS, ...PLUS }, openScreen("YearInView", "Previous year"));
-defineScene("year-in-view-long", { ...EDGE_CASES, ...PLUS }, openScreen("YearInView"));
-defineScene("year-in-view-no-lists", { ...NO_LISTS, ...PLUS }, openScreen("YearInView"));
-defineScene("year-in-view-locked", TYPICAL, openScreen("YearInView"));
+defineScene("year-in-view", { ...FIVE_YEARS, ...PLUS }, openRoute("YearInView", "Previous year"));
+defineScene("year-in-view-long", { ...EDGE_CASES, ...PLUS }, openRoute("YearInView"));
+defineScene(
+  "year-in-view-month",
+  { ...TYPICAL, ...PLUS },
+  openRoute("YearInView", "Previous year", /^December/),
+);
+defineScene("year-in-view-locked", TYPICAL, openRoute("YearInView"));
 
-defineScene("money-story", { ...TYPICAL, ...PLUS }, openScreen("MoneyStory"));
+defineScene("money-story", { ...TYPICAL, ...PLUS }, openRoute("MoneyStory"));
 defineScene(
   "money-story-error",
   { ...EDGE_CASES, options: { Plus: "active", PDF: "fails" } },
-  openScreen("MoneyStory", "Share PDF"),
+  openRoute("MoneyStory", "Share PDF"),
 );
 defineScene(
   "money-story-pending",
   { ...NO_ENTRIES, options: { Plus: "active", PDF: "slow" } },
-  openScreen("MoneyStory", "Share PDF"),
+  openRoute("MoneyStory", "Share PDF"),
 );
-defineScene("money-story-no-lists", { ...NO_LISTS, ...PLUS }, openScreen("MoneyStory"));
-defineScene("money-story-locked", TYPICAL, openScreen("MoneyStory"));
+defineScene("money-story-locked", TYPICAL, openRoute("MoneyStory"));
