@@ -10,7 +10,7 @@ import {
 } from "@test/builders";
 
 import { allocateByPlan } from "./allocations";
-import { getJarBalances } from "./jars";
+import { getJarBalances, getPlanPercents } from "./jars";
 import type { Entry } from "./schemas/entry";
 import type { MoneyList } from "./schemas/list";
 
@@ -67,4 +67,16 @@ it("counts a shared top-up once", () => {
 
 it("holds nothing before the list starts", () => {
   expect(getBalances([], "2027-01-10")).toEqual([0, 0, 0]);
+});
+
+it.each([
+  ["2027-01-10", null],
+  ["2027-01-11", { [SPEND_JAR_ID]: 50, [SAVE_JAR_ID]: 30, [GIVE_JAR_ID]: 20 }],
+])("returns the plan in force at the end of the period that contains %s", (date, expected) => {
+  const list = buildList({
+    jarPlan: "three",
+    jarPlanHistory: [{ endDate: "2027-01-12", percentByJarId: null }],
+  });
+
+  expect(getPlanPercents(list, buildThreeJars(), date)).toEqual(expected);
 });

@@ -63,6 +63,15 @@ function listPlanRanges(list: MoneyList, jars: readonly Jar[], range: DateRange)
   return planRanges.filter((planRange) => planRange.startDate <= planRange.endDate);
 }
 
+/** Returns the plan of the period that contains `date`. */
+export function getPlanPercents(
+  list: MoneyList,
+  jars: readonly Jar[],
+  date: IsoDate,
+): PlanPercents {
+  return listPlanRanges(list, jars, getPeriodRange(list, date))[0].percents;
+}
+
 function applyEntry(balances: JarBalances, entry: Entry): void {
   const sign = Math.sign(getSignedAmount(entry));
   if (entry.jarId) balances[entry.jarId] += sign * entry.amountMinor;
