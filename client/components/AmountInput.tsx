@@ -17,12 +17,15 @@ export function AmountInput({
 }: AppTextInputProps & { currency: string }): ReactElement {
   const locale = useLocale();
   const { prefix, suffix } = getCurrencyAffixes(currency, locale);
+  const hasOwnSymbol = /\p{Sc}/u.test(props.value ?? "");
 
   return (
     <HStack fill>
-      <AppText variant={variant} aria-hidden>
-        {prefix || `${suffix.trim()}\u00a0`}
-      </AppText>
+      {!hasOwnSymbol && (
+        <AppText variant={variant} aria-hidden>
+          {prefix || `${suffix.trim()}\u00a0`}
+        </AppText>
+      )}
       <AppTextInput
         variant={variant}
         inputMode="decimal"

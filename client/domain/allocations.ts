@@ -1,7 +1,9 @@
 import { splitByPercents, splitByWeights } from "./arithmetic";
-import type { JarBalances } from "./jars";
+import type { IsoDate } from "./dates";
+import { getPlanPercents, sortJars, type JarBalances } from "./jars";
 import type { Allocation } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
+import type { MoneyList } from "./schemas/list";
 
 /** Splits a shared top-up by the percentages of `planJars`. */
 export function allocateByPlan(amountMinor: number, planJars: readonly Jar[]): Allocation[] {
@@ -10,6 +12,14 @@ export function allocateByPlan(amountMinor: number, planJars: readonly Jar[]): A
     planJars.map((jar) => jar.targetPercent),
   );
   return planJars.map((jar, index) => ({ jarId: jar.id, amountMinor: shares[index] }));
+}
+
+/** Returns the plan's jars with their percentages in the period of `date`. Empty without a plan. */
+export function getPlanJarsOn(list: MoneyList, jars: readonly Jar[], date: IsoDate): Jar[] {
+  const percents = getPlanPercents(list, jars, date) ?? {};
+  return sortJars(jars)
+    .filter(({ id }) => id in percents)
+    .map((jar) => ({ ...jar, targetPercent: percents[jar.id] }));
 }
 
 /** Splits a downward adjustment in proportion to the positive balances. Null if there are none. */

@@ -1,6 +1,6 @@
-import type { IsoDate } from "./dates";
+import { addDays, type IsoDate } from "./dates";
 import { getBalanceDate } from "./ledger";
-import { pickSettings } from "./listChanges";
+import { areSettingsEqual, pickSettings } from "./listSettings";
 import { getPeriodRange } from "./periods";
 import type { MoneyList } from "./schemas/list";
 
@@ -16,10 +16,20 @@ export function archiveList(list: MoneyList, today: IsoDate): MoneyList {
 }
 
 /** Appends a zero-allowance range from the end of `list.settingsHistory` through the current period. */
-function appendZeroAllowanceRange(list: MoneyList, today: IsoDate): MoneyList {
+export function appendAllowancePause(list: MoneyList, today: IsoDate): MoneyList {
+  if (list.allowanceMinor === 0) return list;
   const { endDate } = getPeriodRange(list, today);
   const item = { ...pickSettings(list), ...ZERO_ALLOWANCE, endDate };
   return { ...list, settingsHistory: [...list.settingsHistory, item] };
+}
+
+/** Returns the first day after the pause that `unarchiveList` appended, or null outside that pause. */
+export function getAllowanceResumeDate(list: MoneyList, today: IsoDate): IsoDate | null {
+  const lastItem = list.settingsHistory.slice(1).at(-1);
+  if (!lastItem || lastItem.endDate < today) return null;
+  return areSettingsEqual(lastItem, { ...list, ...ZERO_ALLOWANCE })
+    ? addDays(lastItem.endDate, 1)
+    : null;
 }
 
 /** Reactivates a list. The periods that began while it was archived receive no allowance. */
@@ -28,14 +38,15 @@ export function unarchiveList(list: MoneyList, today: IsoDate): MoneyList {
   const archivedDate = getBalanceDate(list, today);
   if (today < list.startDate) return activeList;
   if (archivedDate < list.startDate)
-    return appendZeroAllowanceRange({ ...activeList, settingsHistory: [] }, today);
+    return appendAllowancePause({ ...activeList, settingsHistory: [] }, today);
 
   const { settings, endDate } = getPeriodRange(list, archivedDate);
-  if (today <= endDate) return activeList;
+  const hasAllowance = settings.allowanceMinor > 0 || list.allowanceMinor > 0;
+  if (today <= endDate || !hasAllowance) return activeList;
 
   const settingsHistory = [
     ...list.settingsHistory.filter((item) => item.endDate < archivedDate),
     { ...pickSettings(settings), endDate },
   ];
-  return appendZeroAllowanceRange({ ...activeList, settingsHistory }, today);
+  return appendAllowancePause({ ...activeList, settingsHistory }, today);
 }

@@ -77,3 +77,13 @@ it("names the jars that received a share of a top-up", () => {
 it("labels an adjustment that has no note", () => {
   expect(getCells(buildPurchase({ isAdjustment: true })).note).toBe("Wallet match");
 });
+
+it("marks an adjustment that has its own note", () => {
+  const csv = buildCsv(
+    buildList(),
+    [],
+    [buildPurchase({ isAdjustment: true, note: "Lost coins" })],
+  );
+
+  expect(csv).toContain(",Wallet match: Lost coins");
+});

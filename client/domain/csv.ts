@@ -1,7 +1,7 @@
 import { unparse } from "papaparse";
 
 import { compareEntries } from "./entries";
-import { formatTransferRoute, getEntryTitle, getJarName } from "./format/entryText";
+import { formatTransferRoute, getKindLabel, getJarName } from "./format/entryText";
 import { formatPlainAmount } from "./format/moneyFormat";
 import type { Entry } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
@@ -22,6 +22,13 @@ function formatJarCell(entry: Entry, jars: readonly Jar[]): string {
     .join(" + ");
 }
 
+/** The type cell does not distinguish an adjustment from spending, so the note cell does. */
+function formatNoteCell(entry: Entry): string {
+  return entry.isAdjustment
+    ? [getKindLabel(entry), entry.note].filter(Boolean).join(": ")
+    : entry.note;
+}
+
 /** Returns the list's entries as CSV, oldest first. */
 export function buildCsv(list: MoneyList, jars: readonly Jar[], entries: readonly Entry[]): string {
   const rows = [...entries]
@@ -32,7 +39,7 @@ export function buildCsv(list: MoneyList, jars: readonly Jar[], entries: readonl
       formatPlainAmount(entry.amountMinor, list.currency, "."),
       entry.part ?? "",
       formatJarCell(entry, jars),
-      entry.isAdjustment ? getEntryTitle(entry) : entry.note,
+      formatNoteCell(entry),
     ]);
   return BYTE_ORDER_MARK + unparse([COLUMN_NAMES, ...rows], { escapeFormulae: FORMULA_PATTERN });
 }

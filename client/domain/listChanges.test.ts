@@ -179,6 +179,27 @@ describe("a pending change", () => {
   });
 });
 
+describe("the allowance pause after unarchiving", () => {
+  const pausedList = unarchiveList(archiveList(buildList(), "2027-01-13"), "2027-02-03");
+
+  it("is not a pending change", () => {
+    expect(getPendingChange(pausedList, "2027-02-03")).toBeNull();
+  });
+
+  it("ends on a new reset day", () => {
+    const list = editList(pausedList, { resetWeekday: 5 }, "2027-02-03");
+
+    expect(getListSummary(list, [], "2027-02-04").remainingMinor).toBe(4000);
+    expect(getListSummary(list, [], "2027-02-05").remainingMinor).toBe(6000);
+  });
+
+  it("ends with a raise that was saved during it", () => {
+    const list = editList(pausedList, { allowanceMinor: 2500 }, "2027-02-03");
+
+    expect(getListSummary(list, [], "2027-02-08").remainingMinor).toBe(6500);
+  });
+});
+
 it("keeps a list valid through any sequence of edits and archiving", () => {
   const stepArbitrary = fc.record({
     dayCount: fc.nat(40),

@@ -1,4 +1,6 @@
+import { appendAllowancePause, getAllowanceResumeDate } from "./archive";
 import { addDays, type IsoDate } from "./dates";
+import { areSettingsEqual, isSameInterval, pickSettings } from "./listSettings";
 import {
   getNextResetDate,
   getPeriodRange,
@@ -25,30 +27,14 @@ export interface TimingChoice {
 const MIN_DATE_OPTION_COUNT = 2;
 const MAX_DATE_OPTION_COUNT = 5;
 
-export function pickSettings(source: ListSettings): ListSettings {
-  return {
-    interval: source.interval,
-    customDays: source.customDays,
-    resetWeekday: source.resetWeekday,
-    resetMonthDay: source.resetMonthDay,
-    allowanceMinor: source.allowanceMinor,
-    splitEssentialsMinor: source.splitEssentialsMinor,
-    splitFunMinor: source.splitFunMinor,
-    splitLaterMinor: source.splitLaterMinor,
-    carryOver: source.carryOver,
-  };
+/** Returns the settings in force on `today`. During an allowance pause, returns those that resume. */
+export function getEditableSettings(list: MoneyList, today: IsoDate): ListSettings {
+  return getAllowanceResumeDate(list, today) ? list : getSettingsRange(list, today).settings;
 }
 
-function areSettingsEqual(first: ListSettings, second: ListSettings): boolean {
-  return JSON.stringify(pickSettings(first)) === JSON.stringify(pickSettings(second));
-}
-
-export function isSameInterval(first: Schedule, second: Schedule): boolean {
-  return first.interval === second.interval && first.customDays === second.customDays;
-}
-
-/** Returns the settings that take effect after `today`, if there are any. */
+/** Returns the settings that take effect after `today`. The end of an allowance pause is not a change. */
 export function getPendingChange(list: MoneyList, today: IsoDate): SettingsRange | null {
+  if (getAllowanceResumeDate(list, today)) return null;
   return (
     getSettingsRanges(list)
       .slice(1)
@@ -56,24 +42,29 @@ export function getPendingChange(list: MoneyList, today: IsoDate): SettingsRange
   );
 }
 
-export function cancelPendingChange(list: MoneyList, today: IsoDate): MoneyList {
+/** Makes the range that contains `today` open-ended, with the editable settings. */
+function extendCurrentRange(list: MoneyList, today: IsoDate): MoneyList {
   return {
     ...list,
-    ...pickSettings(getSettingsRange(list, today).settings),
+    ...pickSettings(getEditableSettings(list, today)),
     settingsHistory: list.settingsHistory.filter((item) => item.endDate < today),
   };
+}
+
+export function cancelPendingChange(list: MoneyList, today: IsoDate): MoneyList {
+  return getPendingChange(list, today) ? extendCurrentRange(list, today) : list;
 }
 
 export function changesSettings(list: MoneyList, edit: SettingsEdit, today: IsoDate): boolean {
   return (
     edit.startDate !== list.startDate ||
-    !areSettingsEqual(edit.settings, getSettingsRange(list, today).settings)
+    !areSettingsEqual(edit.settings, getEditableSettings(list, today))
   );
 }
 
 /** Applies the part of `edit` that recomputes the current range: the start date and the reset day. */
 function applyBoundaryChange(list: MoneyList, edit: SettingsEdit, today: IsoDate): MoneyList {
-  const currentList = { ...cancelPendingChange(list, today), startDate: edit.startDate };
+  const currentList = { ...extendCurrentRange(list, today), startDate: edit.startDate };
   if (!isSameInterval(currentList, edit.settings)) return currentList;
   return {
     ...currentList,
@@ -129,6 +120,7 @@ export function getTimingChoice(
   today: IsoDate,
 ): TimingChoice | null {
   const movedList = applyBoundaryChange(list, edit, today);
+  if (getAllowanceResumeDate(list, today)) return null;
   if (today < movedList.startDate || areSettingsEqual(movedList, edit.settings)) return null;
 
   const nextResetDate = getNextResetDate(getPeriodRange(movedList, today));
@@ -151,9 +143,9 @@ export function applySettingsEdit(
   if (!changesSettings(list, edit, today)) return list;
 
   const movedList = applyBoundaryChange(list, edit, today);
-  if (areSettingsEqual(movedList, edit.settings)) return movedList;
-
   const editedList = { ...movedList, ...pickSettings(edit.settings) };
+  if (getAllowanceResumeDate(list, today)) return appendAllowancePause(editedList, today);
+  if (areSettingsEqual(movedList, edit.settings)) return movedList;
   if (timing === "now" && isInFirstPeriodOfRange(movedList, today)) return editedList;
 
   const effectiveDate = timing === "now" ? getPeriodRange(movedList, today).startDate : timing;

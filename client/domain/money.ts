@@ -14,7 +14,7 @@ const AFFIX_PATTERN = /^(?:([^\d.,][^\d]*?)(?=\d|[.,]\d))?([\d.,' ]*\d[.,]?)(.*)
 /** Groups of three digits, or the Indian pattern with leading groups of two. */
 const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([.,' ])((\d{3}\1)*|(\d{2}\1)*)\d{3}$/;
 
-/** Maps full-width and Arabic digits, typographic spaces and apostrophes to their ASCII forms. */
+/** Maps non-ASCII digits, spaces and apostrophes to ASCII, and drops the zero fraction of "80,-". */
 function normalizeAmountText(text: string): string {
   return text
     .normalize("NFKC")
@@ -23,6 +23,7 @@ function normalizeAmountText(text: string): string {
     .replace(/٫/g, ".")
     .replace(/[’٬]/g, "'")
     .replace(/^(rs|fr|kr)\./i, "$1 ")
+    .replace(/(\d)[.,][-–—]+(?!\d)/, "$1")
     .trim();
 }
 

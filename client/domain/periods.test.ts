@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { listArbitrary, PROPERTY_OPTIONS, scheduleArbitrary } from "@test/arbitraries";
 
 import { addDays, listDates } from "./dates";
-import { pickSettings } from "./listChanges";
+import { pickSettings } from "./listSettings";
 import { getPeriodRange, listPeriodRanges } from "./periods";
 
 const listWithHistoryArbitrary = fc

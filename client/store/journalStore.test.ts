@@ -1,5 +1,5 @@
 import { addDays } from "@/domain/dates";
-import { pickSettings } from "@/domain/listChanges";
+import { pickSettings } from "@/domain/listSettings";
 import { buildJournal, buildList, buildPurchase, LIST_ID } from "@test/builders";
 import { MockStorage } from "@test/MockStorage";
 import { createSeededStorage, readStoredJournal } from "@test/stores";

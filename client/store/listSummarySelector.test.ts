@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { addDays } from "@/domain/dates";
 import { getListSummary } from "@/domain/ledger";
-import { pickSettings } from "@/domain/listChanges";
+import { pickSettings } from "@/domain/listSettings";
 import type { Entry } from "@/domain/schemas/entry";
 import { DEFAULT_SETTINGS } from "@/domain/schemas/settings";
 import { ledgerArbitrary, PROPERTY_OPTIONS } from "@test/arbitraries";

@@ -5,7 +5,7 @@ import type { AppDriver, LaunchOptions } from "./AppDriver";
 import { test } from "./fixtures";
 
 const MAX_SCREENSHOT_COUNT = 3;
-/** Covers layout passes and the toast, whose animation ignores reduced motion. */
+/** Covers layout passes. */
 const SETTLE_TIME_MS = 300;
 
 /** Scrolls the frontmost scroll view down by one screen. Resolves with false at its end. */

@@ -27,7 +27,7 @@ interface Highlight {
   description: string;
 }
 
-const MAX_POINTS_WITH_DAY_LABELS = 26;
+const MAX_POINTS_WITH_DAY_LABELS = 53;
 
 /** Names a leading part only if it exceeds every other part and the spending that has no part. */
 export function getReportHeadline(
@@ -74,7 +74,8 @@ function describeBucket(bucket: SpendingBucket, unit: BucketUnit, today: IsoDate
 /** Returns the labeled points of the report's line chart. */
 export function getTrend(report: SpendingReport, { list, today, locale }: ReportContext): Trend {
   const { buckets, bucketUnit, weeklyAllowanceMinor } = report;
-  const datePattern = buckets.length > MAX_POINTS_WITH_DAY_LABELS ? "MMM ’yy" : "d MMM";
+  const datePattern =
+    bucketUnit === "month" || buckets.length > MAX_POINTS_WITH_DAY_LABELS ? "MMM ’yy" : "d MMM";
   const points = buckets.map((bucket) => ({
     valueMinor: bucket.spentMinor,
     axisLabel: formatDate(bucket.startDate, bucketUnit === "day" ? "EEE" : datePattern),

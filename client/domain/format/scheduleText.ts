@@ -59,17 +59,21 @@ export function formatUpcomingDate(date: IsoDate, today: IsoDate): string {
     : formatShortDate(date, today);
 }
 
-/** Describes when a new list's first period ends and when its next allowances arrive. */
+/** Describes when a new list's first period ends and when it resets. */
 export function describeFirstPeriods(
   schedule: Schedule,
   startDate: IsoDate,
   today: IsoDate,
 ): string {
-  if (schedule.interval === "daily") return "A new allowance arrives every day.";
+  if (schedule.interval === "daily") return "It resets every day.";
   const [firstReset, secondReset] = [1, 2].map((periodIndex) =>
     getPeriodStartDate(schedule, startDate, periodIndex),
   );
   const firstEnd = formatMediumDate(addDays(firstReset, -1), today);
   const resets = `${formatShortDate(firstReset, today)}, ${formatShortDate(secondReset, today)}`;
-  return `Your first ${PERIOD_NOUNS[schedule.interval]} ends on ${firstEnd}. More comes on ${resets} and so on.`;
+  const hint =
+    schedule.interval === "fortnightly"
+      ? " Wrong week? Set the start date to the day you last got it."
+      : "";
+  return `Your first ${PERIOD_NOUNS[schedule.interval]} ends on ${firstEnd}. It resets on ${resets} and so on.${hint}`;
 }

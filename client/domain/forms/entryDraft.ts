@@ -1,4 +1,4 @@
-import { allocateByBalance, allocateByPlan } from "../allocations";
+import { allocateByBalance, allocateByPlan, getPlanJarsOn } from "../allocations";
 import { validateAmount } from "./amountValidation";
 import type { IsoDate } from "../dates";
 import { createEntry } from "../entries";
@@ -37,6 +37,8 @@ export interface EntryContext {
   isNew: boolean;
   /** The balances in the period of the draft's date, without `baseEntry`. */
   jarBalances: JarBalances;
+  /** The date of the latest wallet match, or null. */
+  lastAdjustmentDate: IsoDate | null;
   today: IsoDate;
   locale: Locale;
 }
@@ -88,6 +90,12 @@ export function isPurchaseOrTopUp({ type }: Pick<Entry, "type">): boolean {
   return type === "purchase" || type === "topup";
 }
 
+/** A period without a plan has no jars, so a new entry in it names none. */
+function getDraftJarId(draft: EntryDraft, { list, jars, isNew }: EntryContext): string | null {
+  if (isNew && getPlanJarsOn(list, jars, draft.date).length === 0) return null;
+  return draft.type === "purchase" ? draft.purchaseJarId : draft.topUpJarId;
+}
+
 function getAllocations(
   entry: Entry,
   { list, jars, baseEntry, isNew, jarBalances }: EntryContext,
@@ -102,8 +110,9 @@ function getAllocations(
   if (entry.isAdjustment)
     return entry.type === "purchase" ? allocateByBalance(entry.amountMinor, jarBalances) : null;
 
-  const isSharedTopUp = entry.type === "topup" && list.jarPlan !== "none";
-  return isSharedTopUp ? allocateByPlan(entry.amountMinor, getPlanJars(list.jarPlan, jars)) : null;
+  const planJars = getPlanJarsOn(list, jars, entry.date);
+  const isSharedTopUp = entry.type === "topup" && planJars.length > 0;
+  return isSharedTopUp ? allocateByPlan(entry.amountMinor, planJars) : null;
 }
 
 function getDateError(
@@ -117,12 +126,18 @@ function getDateError(
   return date > today && !isStoredDate ? "Pick today or an earlier day." : null;
 }
 
+const TRANSFER_FIELDS = ["amountMinor", "date", "fromJarId", "toJarId"] as const;
+
 function getTransferError(
   entry: Entry,
-  { list, jars, jarBalances, locale }: EntryContext,
+  { list, jars, baseEntry, isNew, jarBalances, locale }: EntryContext,
 ): string | null {
   if (!entry.fromJarId || !entry.toJarId || entry.fromJarId === entry.toJarId)
     return "Pick two different jars.";
+
+  // The source jar can have been spent since, which must not block an edit of the note.
+  if (!isNew && TRANSFER_FIELDS.every((field) => entry[field] === baseEntry[field])) return null;
+  if (getPlanJarsOn(list, jars, entry.date).length === 0) return "Jars weren’t on for that day.";
 
   const availableMinor = Math.max(jarBalances[entry.fromJarId], 0);
   if (entry.amountMinor <= availableMinor) return null;
@@ -139,7 +154,7 @@ export function resolveEntryDraft(
     type === "note"
       ? { amountMinor: 0, errorMessage: null }
       : validateAmount(draft.amountText, context.list.currency, context.locale);
-  const jarId = type === "purchase" ? draft.purchaseJarId : draft.topUpJarId;
+  const jarId = getDraftJarId(draft, context);
   const entry: Entry = {
     ...context.baseEntry,
     type,

@@ -1,10 +1,10 @@
 import { buildList, buildPurchase, buildTopUp, US_LOCALE } from "@test/builders";
 
 import { getListSummary } from "../ledger";
-import type { Entry } from "../schemas/entry";
 import { getEntryEffect } from "./entryEffect";
+import type { Entry } from "../schemas/entry";
 
-function getEffect(entry: Entry, list = buildList()) {
+function getEffect(entry: Entry, list = buildList(), lastAdjustmentDate: string | null = null) {
   const today = "2027-01-14";
   const context = {
     list,
@@ -12,6 +12,7 @@ function getEffect(entry: Entry, list = buildList()) {
     baseEntry: entry,
     isNew: true,
     jarBalances: {},
+    lastAdjustmentDate,
     today,
     locale: US_LOCALE,
   };
@@ -41,4 +42,13 @@ it("leaves the current period unchanged by an earlier purchase with carry-over o
   const effect = getEffect(buildPurchase({ date: "2027-01-05" }), buildList({ carryOver: false }));
 
   expect(effect.message).toBe("Counts in 4–10 Jan, so this week stays the same");
+});
+
+it("warns that a later wallet match may cover a backdated purchase", () => {
+  const effect = getEffect(buildPurchase({ date: "2027-01-12" }), buildList(), "2027-01-13");
+
+  expect(effect).toEqual({
+    message: "Your wallet match on 13 Jan may already cover this",
+    isWarning: true,
+  });
 });

@@ -1,10 +1,11 @@
 import { isInRange } from "../dates";
 import { getSignedAmount } from "../entries";
 import type { EntryContext } from "./entryDraft";
-import { formatDateRange } from "../format/dateFormat";
+import { formatDateRange, formatShortDate } from "../format/dateFormat";
 import { getJarName } from "../format/entryText";
 import { formatBalance } from "../format/moneyFormat";
 import { getPeriodLabels } from "../format/scheduleText";
+import { getPlanPercents } from "../jars";
 import { checkPurchase, getCarryOverChain, type ListSummary } from "../ledger";
 import { getPeriodRange } from "../periods";
 import type { Entry } from "../schemas/entry";
@@ -18,7 +19,7 @@ export interface EntryEffect {
 export function getEntryEffect(
   entry: Entry,
   summary: ListSummary,
-  { list, jars, jarBalances, today, locale }: EntryContext,
+  { list, jars, isNew, jarBalances, lastAdjustmentDate, today, locale }: EntryContext,
 ): EntryEffect {
   const formatListBalance = (amountMinor: number): string =>
     formatBalance(amountMinor, list.currency, locale);
@@ -48,10 +49,21 @@ export function getEntryEffect(
     return { message, isWarning: false };
   }
 
+  if (isNew && lastAdjustmentDate && entry.date < lastAdjustmentDate) {
+    const message = `Your wallet match on ${formatShortDate(lastAdjustmentDate, today)} may already cover this`;
+    return { message, isWarning: true };
+  }
+
   const { remainingMinor, dailyAmountMinor } = checkPurchase(summary, -getSignedAmount(entry));
   if (remainingMinor < 0)
     return { message: `Leaves you ${formatListBalance(remainingMinor)}`, isWarning: true };
-  if (entry.type === "purchase" && entry.jarId && entry.amountMinor > jarBalances[entry.jarId]) {
+  const hasPlan = getPlanPercents(list, jars, entry.date) !== null;
+  if (
+    hasPlan &&
+    entry.type === "purchase" &&
+    entry.jarId &&
+    entry.amountMinor > jarBalances[entry.jarId]
+  ) {
     return {
       message: `Leaves ${formatListBalance(remainingMinor)}, with ${formatJarBalance(entry.jarId, -entry.amountMinor)}`,
       isWarning: true,

@@ -3,10 +3,9 @@ import type { IsoDate } from "../dates";
 import { getNameError, getNoteError, getStartDateError, parseWholeNumber } from "./fieldValidation";
 import { formatPlainAmount } from "../format/moneyFormat";
 import { MAX_CUSTOM_DAYS } from "../limits";
-import type { SettingsEdit } from "../listChanges";
+import { getEditableSettings, type SettingsEdit } from "../listChanges";
 import type { Locale } from "../locale";
 import { getSplitAmounts } from "../parts";
-import { getSettingsRange } from "../periods";
 import { usesResetWeekday } from "../schedule";
 import {
   createSplitDraft,
@@ -87,7 +86,7 @@ export function createListDraft(
   locale: Locale,
 ): ListDraft {
   const { name, coverType, coverRef, currency, coverageNote, startDate } = list;
-  const { settings } = getSettingsRange(list, today);
+  const settings = getEditableSettings(list, today);
   const { interval, carryOver, allowanceMinor } = settings;
   return {
     name,

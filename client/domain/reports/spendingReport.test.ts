@@ -5,7 +5,7 @@ import { buildReport } from "@test/reports";
 
 import { sumValues } from "../arithmetic";
 import { addDays, countDays } from "../dates";
-import { pickSettings } from "../listChanges";
+import { pickSettings } from "../listSettings";
 import { PARTS } from "../schemas/entry";
 import { sumSpending } from "../spending";
 

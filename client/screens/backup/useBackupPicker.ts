@@ -28,7 +28,7 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
       paragraphs.push(
         `It replaces what’s here now: ${describeJournal(currentJournal)}. You can undo that in Settings for ${UNDO_RETENTION_DAYS} days.`,
       );
-    }
+    } else paragraphs.push("App lock, widgets and Plus are set up on each phone.");
     return confirm({
       title: "Restore this backup?",
       message: paragraphs.join("\n\n"),

@@ -11,7 +11,7 @@ import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
 import { getBillPlan, type BillPlan } from "@/domain/billPlan";
 import { getNextDueDate } from "@/domain/bills";
-import { getLaterDate } from "@/domain/dates";
+import { getDayOffset, getLaterDate } from "@/domain/dates";
 import { useBills } from "@/hooks/useBills";
 import { useArchivedLists } from "@/hooks/useLists";
 import { usePlus } from "@/hooks/usePlus";
@@ -60,13 +60,15 @@ function ReadOnlyBills({ plan }: { plan: BillPlan }): ReactElement {
         </AppText>
       </VStack>
       <RowGroup>
-        {[...plan.dueSoon, ...plan.dueLater].map(({ bill, dueDate }) => (
-          <BillRow
-            key={bill.id}
-            bill={bill}
-            dueDate={getNextDueDate(bill, getLaterDate(dueDate, today))}
-          />
-        ))}
+        {[...plan.dueSoon, ...plan.dueLater]
+          .map(({ bill, dueDate }) => ({
+            bill,
+            dueDate: getNextDueDate(bill, getLaterDate(dueDate, today)),
+          }))
+          .sort((first, second) => getDayOffset(second.dueDate, first.dueDate))
+          .map(({ bill, dueDate }) => (
+            <BillRow key={bill.id} bill={bill} dueDate={dueDate} />
+          ))}
         {plan.inactive.map(({ bill }) => (
           <BillRow key={bill.id} bill={bill} dueDate={null} />
         ))}

@@ -8,6 +8,7 @@ import { formatShortDate } from "@/domain/format/dateFormat";
 import { getListStatus } from "@/domain/ledger";
 import { useActiveLists } from "@/hooks/useLists";
 import { useSave } from "@/hooks/useSave";
+import { useUndoOffer } from "@/hooks/useUndoOffer";
 import { billDeleted, billSaved } from "@/store/slices/bills";
 
 import { useBillListPicker } from "./useBillListPicker";
@@ -25,13 +26,14 @@ export function useBillActions(occurrence: BillOccurrence): BillActions {
   const navigation = useNavigation();
   const today = useToday();
   const lists = useActiveLists();
+  const offerUndo = useUndoOffer();
   const { save } = useSave();
   const confirm = useConfirm();
   const pickList = useBillListPicker();
 
   async function advanceSchedule(message: string): Promise<void> {
     if (!(await save([billSaved(skipOccurrence(occurrence))]))) return;
-    showToast({ message, action: { label: "Undo", onPress: () => save([billSaved(bill)]) } });
+    offerUndo(message, [billSaved(bill)]);
   }
 
   function openPaymentEditor(listId: string): void {

@@ -7,50 +7,26 @@ import { Keypad } from "@/components/Keypad";
 import { KeypadAmount } from "@/components/KeypadAmount";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { useIsShortWindow } from "@/components/useIsShortWindow";
-import type { TextVariant } from "@/constants/typography";
 import { useLocale } from "@/context/DeviceSettingsContext";
+import { sumOccurrences } from "@/domain/bills";
 import { validateAmount } from "@/domain/forms/amountValidation";
 import { checkPurchase } from "@/domain/ledger";
 import { getNextResetDate, getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListSummary } from "@/hooks/useListSummary";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
-import { usePlus } from "@/hooks/usePlus";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { DailyAmountCard } from "./DailyAmountCard";
 import { DueBillsNotice } from "./DueBillsNotice";
+import { ResultHeadline } from "./ResultHeadline";
+import { useDueBills } from "./useDueBills";
 import { ActiveListGate } from "../shared/ActiveListGate";
-
-function ResultHeadline({
-  remainingMinor,
-  currency,
-  variant,
-}: {
-  remainingMinor: number;
-  currency: string;
-  variant: TextVariant;
-}): ReactElement {
-  const balance = useMoneyFormat(currency).formatBalance(remainingMinor);
-  const [prefix, suffix] =
-    remainingMinor < 0 ? ["That puts you ", "."] : ["It fits, with ", " to spare."];
-  useAnnouncement(prefix + balance + suffix);
-
-  return (
-    <Headline variant={variant}>
-      {prefix}
-      <Accent color={remainingMinor < 0 ? "error" : "accent"}>{balance}</Accent>
-      {suffix}
-    </Headline>
-  );
-}
 
 function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
   const summary = useListSummary(list);
-  const { isActive: hasPlus } = usePlus();
+  const dueBills = useDueBills(summary);
   const isShortWindow = useIsShortWindow();
   const headlineVariant = isShortWindow ? "title" : "headline";
   const [amountText, setAmountText] = useState("");
@@ -61,7 +37,8 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
     { allowZero: true },
   );
   const result = checkPurchase(summary, amountMinor);
-  const carriesOver = getSettingsRange(list, getNextResetDate(summary)).settings.carryOver;
+  const nextSettings = getSettingsRange(list, getNextResetDate(summary)).settings;
+  const reducesNextAllowance = nextSettings.carryOver && nextSettings.allowanceMinor > 0;
 
   function recordPurchase(): void {
     navigation.dispatch(
@@ -75,10 +52,14 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
       {amountMinor > 0 && result.remainingMinor < 0 && (
         <Notice
           tone="warning"
-          message={`That’s more than you have left.${carriesOver ? " The rest would come out of your next allowance." : ""}`}
+          message={`That’s more than you have left.${reducesNextAllowance ? " The rest would come out of your next allowance." : ""}`}
         />
       )}
-      {hasPlus && <DueBillsNotice summary={{ ...summary, ...result }} currency={list.currency} />}
+      <DueBillsNotice
+        occurrences={dueBills}
+        summary={{ ...summary, ...result }}
+        currency={list.currency}
+      />
     </>
   );
 
@@ -100,6 +81,7 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
     >
       {amountMinor > 0 ? (
         <ResultHeadline
+          billTotalMinor={sumOccurrences(dueBills)}
           remainingMinor={result.remainingMinor}
           currency={list.currency}
           variant={headlineVariant}

@@ -1,28 +1,24 @@
-import { useMemo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 
 import { Notice } from "@/components/Notice";
-import { useToday } from "@/context/TodayContext";
-import { listOutstandingOccurrences, sumOccurrences } from "@/domain/bills";
+import { sumOccurrences, type BillOccurrence } from "@/domain/bills";
 import { checkPurchase, type ListSummary } from "@/domain/ledger";
-import { useBills } from "@/hooks/useBills";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface DueBillsNoticeProps {
   /** The list's figures after the purchase that is being checked. */
   summary: ListSummary;
+  occurrences: readonly BillOccurrence[];
   currency: string;
 }
 
 /** Mentions the list's unpaid bills up to its next reset, and the balance after them. */
-export function DueBillsNotice({ summary, currency }: DueBillsNoticeProps): ReactElement | null {
-  const { listId, endDate } = summary;
-  const today = useToday();
-  const { bills, paidDueDates } = useBills();
+export function DueBillsNotice({
+  occurrences,
+  summary,
+  currency,
+}: DueBillsNoticeProps): ReactElement | null {
   const { formatAmount, formatBalance } = useMoneyFormat(currency);
-  const occurrences = useMemo(() => {
-    const listBills = bills.filter((bill) => bill.listId === listId);
-    return listOutstandingOccurrences(listBills, paidDueDates, today, endDate);
-  }, [bills, paidDueDates, listId, today, endDate]);
 
   if (occurrences.length === 0) return null;
   const totalMinor = sumOccurrences(occurrences);

@@ -9,6 +9,7 @@ import { VStack } from "@/components/Stack";
 import { getLaterDate, type IsoDate } from "@/domain/dates";
 import { formatShortDate } from "@/domain/format/dateFormat";
 import { isPurchaseOrTopUp } from "@/domain/forms/entryDraft";
+import { getPlanPercents } from "@/domain/jars";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
 
@@ -64,7 +65,7 @@ export function DetailChips({ form }: { form: EntryForm }): ReactElement {
       )}
       <ChipGroup>
         <EntryDateChip form={form} />
-        {isAssignable && list.jarPlan !== "none" && (
+        {isAssignable && getPlanPercents(list, form.jars, draft.date) && (
           <JarChip form={form} field={draft.type === "purchase" ? "purchaseJarId" : "topUpJarId"} />
         )}
       </ChipGroup>

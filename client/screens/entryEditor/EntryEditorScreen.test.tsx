@@ -158,6 +158,18 @@ describe("editing", () => {
     expect((await app.readJournal()).entries).toEqual([snack]);
   });
 
+  it("offers the undo again after it fails", async () => {
+    const app = await openEditor({ entries: [snack] }, snack.id);
+    await press("Delete entry", "Delete");
+    await app.setOption("Storage", "writes fail");
+    await press("Undo");
+
+    await app.setOption("Storage", "works");
+    await press("Undo");
+
+    expect((await app.readJournal()).entries).toEqual([snack]);
+  });
+
   it("keeps a stored date that is after today", async () => {
     const app = await openEditor({ entries: [{ ...snack, date: "2027-01-15" }] }, snack.id);
 

@@ -24,7 +24,8 @@ import { useDraft, type UpdateDraft } from "@/hooks/useDraft";
 import { useListEntries } from "@/hooks/useListEntries";
 import { useListJars } from "@/hooks/useListJars";
 import { useRecordIdentity } from "@/hooks/useRecordIdentity";
-import { useCommit, useSave } from "@/hooks/useSave";
+import { useSave } from "@/hooks/useSave";
+import { useUndoOffer } from "@/hooks/useUndoOffer";
 import { useDiscardGuard, useFinishEditing } from "@/navigation/editorNavigation";
 import { entryDeleted, entrySaved } from "@/store/slices/entries";
 
@@ -52,7 +53,7 @@ export function useEntryForm(
   const jars = useListJars(list.id);
   const identity = useRecordIdentity();
   const { save, isSaving } = useSave();
-  const commit = useCommit();
+  const offerUndo = useUndoOffer();
   const confirm = useConfirm();
   const finishEditing = useFinishEditing();
 
@@ -78,8 +79,12 @@ export function useEntryForm(
     () => getJarBalances(list, jars, otherEntries, draft.date),
     [list, jars, otherEntries, draft.date],
   );
+  const lastAdjustmentDate = useMemo(
+    () => otherEntries.findLast((other) => other.isAdjustment)?.date ?? null,
+    [otherEntries],
+  );
 
-  const context = { list, jars, baseEntry, isNew, jarBalances, today, locale };
+  const context = { list, jars, baseEntry, isNew, jarBalances, lastAdjustmentDate, today, locale };
   const { entry, errors } = resolveEntryDraft(draft, context);
 
   const submitForm = handleSubmit(async () => {
@@ -96,10 +101,7 @@ export function useEntryForm(
       isDestructive: true,
     });
     if (!isConfirmed || !(await save([entryDeleted(baseEntry)]))) return;
-    showToast({
-      message: "Entry deleted",
-      action: { label: "Undo", onPress: () => commit([entrySaved(baseEntry)]) },
-    });
+    offerUndo("Entry deleted", [entrySaved(baseEntry)]);
     finishEditing();
   }
 

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { InverseCard } from "@/components/InverseCard";
 import { useToday } from "@/context/TodayContext";
+import { sumOccurrences } from "@/domain/bills";
 import type { IsoDate } from "@/domain/dates";
 import type { Forecast } from "@/domain/forecast";
 import { formatMediumDate, formatShortDate } from "@/domain/format/dateFormat";
@@ -43,7 +44,7 @@ export function ForecastHeadline(props: ForecastProps): ReactElement {
 }
 
 export function ForecastBalanceCard({
-  forecast: { endDay, lowestDay },
+  forecast: { endDay, lowestDay, overdueBills },
   list,
 }: ForecastProps): ReactElement {
   const today = useToday();
@@ -59,6 +60,11 @@ export function ForecastBalanceCard({
         Lowest point: {formatBalance(lowestDay.balanceMinor)}{" "}
         {formatDayPhrase(lowestDay.date, today)}
       </AppText>
+      {overdueBills.length > 0 && (
+        <AppText variant="captionStrong" color="onInverse">
+          Not counting {formatBalance(sumOccurrences(overdueBills))} in overdue bills
+        </AppText>
+      )}
     </InverseCard>
   );
 }

@@ -37,6 +37,7 @@ function EmptyHome({ onCreateList, children }: HomeLayoutProps): ReactElement {
         </AppText>
       </VStack>
       <Button label="Create a list" icon="plus" onPress={onCreateList} />
+      <ArchivedLists />
       {children}
     </ScreenBody>
   );
@@ -59,6 +60,7 @@ function HomeWithLists({
       ))}
       <AddTile label="Start another list" onPress={onCreateList} />
       {children}
+      <ArchivedLists />
     </ScreenBody>
   );
 }
@@ -71,7 +73,6 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
     <Layout lists={lists} onCreateList={() => navigation.navigate("ListEditor")}>
       <HomeMenu />
       <DailyQuote />
-      <ArchivedLists />
     </Layout>
   );
 }

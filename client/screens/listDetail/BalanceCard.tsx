@@ -108,7 +108,9 @@ function StartDate({ list, browser }: BalanceCardProps): ReactElement {
         Starts on {formatShortDate(list.startDate, today)}
       </AppText>
       <AppText variant="caption" color="onInverseSecondary">
-        From then, {formatAmount(settings.allowanceMinor)} {formatFrequency(settings)}.
+        {settings.allowanceMinor > 0
+          ? `From then, ${formatAmount(settings.allowanceMinor)} ${formatFrequency(settings)}.`
+          : "From then, you can add money with a top-up."}
       </AppText>
     </View>
   );

@@ -29,6 +29,14 @@ it("shows part bars and the line that completes the remaining amount", async () 
   expectText("Plus $3.00 from last week.");
 });
 
+it("gives each source in that line its own sign", async () => {
+  await openDetail({
+    entries: [buildPurchase({ amountMinor: 4000, date: "2027-01-14", isAdjustment: true })],
+  });
+
+  expectText("Plus $20.00 from last week, minus $40.00 from matching your wallet.");
+});
+
 it("browses to an earlier period", async () => {
   await openDetail();
 

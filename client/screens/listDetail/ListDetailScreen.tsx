@@ -21,6 +21,7 @@ import { BalanceCard } from "./BalanceCard";
 import { ListActions } from "./ListActions";
 import { PartBars } from "./PartBars";
 import { usePeriodBrowser, type PeriodBrowser } from "./usePeriodBrowser";
+import { AllowancePauseNotice } from "../shared/AllowancePauseNotice";
 import { ListEntryRow } from "../shared/ListEntryRow";
 import { ListGate } from "../shared/ListGate";
 
@@ -54,6 +55,7 @@ function PeriodOverview({
           message="You have entries dated after this period. The right arrow shows them."
         />
       )}
+      <AllowancePauseNotice list={list} />
       <ListActions list={list} />
       <PartBars period={period} periodEntries={periodEntries} currency={list.currency} />
       {list.coverageNote !== "" && (

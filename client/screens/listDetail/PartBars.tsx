@@ -6,6 +6,7 @@ import { LabeledBar } from "@/components/LabeledBar";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio } from "@/domain/arithmetic";
 import { getPeriodLabels } from "@/domain/format/scheduleText";
+import { capitalizeText } from "@/domain/format/text";
 import type { Period } from "@/domain/ledger";
 import { getPartBreakdown, PART_LABELS } from "@/domain/parts";
 import type { Entry } from "@/domain/schemas/entry";
@@ -22,11 +23,19 @@ function describeUnassigned(
   period: Period,
   { formatAmount }: MoneyFormat,
 ): string {
-  const sources = [
-    period.openingMinor !== 0 && getPeriodLabels(period.settings.interval).previous,
-    unassignedMinor !== period.openingMinor && "other entries",
+  const { openingMinor, adjustmentMinor, settings } = period;
+  const sources: [amountMinor: number, name: string][] = [
+    [openingMinor, getPeriodLabels(settings.interval).previous],
+    [unassignedMinor - openingMinor - adjustmentMinor, "entries with no part"],
+    [adjustmentMinor, "matching your wallet"],
   ];
-  return `${unassignedMinor > 0 ? "Plus" : "Minus"} ${formatAmount(Math.abs(unassignedMinor))} from ${sources.filter(Boolean).join(" and ")}.`;
+  const phrases = sources
+    .filter(([amountMinor]) => amountMinor !== 0)
+    .map(
+      ([amountMinor, name]) =>
+        `${amountMinor > 0 ? "plus" : "minus"} ${formatAmount(Math.abs(amountMinor))} from ${name}`,
+    );
+  return `${capitalizeText(phrases.join(", "))}.`;
 }
 
 export function PartBars({ period, periodEntries, currency }: PartBarsProps): ReactElement | null {

@@ -18,6 +18,7 @@ import { PendingChangeCard } from "./PendingChangeCard";
 import { ScheduleFields } from "./ScheduleFields";
 import { SplitFields } from "./SplitFields";
 import { useListForm, type ListForm } from "./useListForm";
+import { AllowancePauseNotice } from "../shared/AllowancePauseNotice";
 import { ListGate } from "../shared/ListGate";
 import { useListActions } from "../shared/useListActions";
 
@@ -83,6 +84,7 @@ function ListEditor({ list }: { list?: MoneyList }): ReactElement {
       <Headline>
         What do you <Accent>get</Accent>, and when?
       </Headline>
+      {list && <AllowancePauseNotice list={list} />}
       {list && <PendingChangeCard list={list} edit={form.edit} />}
       <BasicFields form={form} />
       <ScheduleFields form={form} />

@@ -35,7 +35,7 @@ export function OptionFields({ form }: { form: ListForm }): ReactElement {
           label={draft.startDate < today ? "Started" : "Starts"}
           value={formatRelativeDate(draft.startDate, today)}
           description={
-            isStartDateFixed ? "Fixed, because the allowance has changed since." : undefined
+            isStartDateFixed ? "Fixed once a list has earlier or upcoming changes." : undefined
           }
           onPress={isStartDateFixed ? undefined : pickStartDate}
         />

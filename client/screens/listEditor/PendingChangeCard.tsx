@@ -15,7 +15,6 @@ import {
   type SettingsEdit,
 } from "@/domain/listChanges";
 import { getSplitAmounts } from "@/domain/parts";
-import { getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
@@ -48,13 +47,6 @@ export function PendingChangeCard({
       <AppText variant="caption" color="textSecondary">
         Split {split}. {settings.carryOver ? "Leftovers are kept." : "It starts fresh each time."}
       </AppText>
-      {getSettingsRange(list, today).settings.allowanceMinor === 0 &&
-        settings.allowanceMinor > 0 && (
-          <Notice
-            tone="info"
-            message="There’s no allowance until then, and none at all without this change."
-          />
-        )}
       {changesSettings(list, edit, today) && (
         <Notice tone="warning" message="Saving what you changed below cancels this." />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { RowGroup } from "@/components/Card";
 import { TextField } from "@/components/Field";
+import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -104,6 +105,12 @@ export function ScheduleFields({ form }: { form: ListForm }): ReactElement {
             onPress={(resetWeekday) => updateDraft({ resetWeekday })}
           />
         </VStack>
+      )}
+      {!savedList && !errors.allowance && edit.settings.allowanceMinor === 0 && (
+        <Notice
+          tone="info"
+          message="With no allowance, you add money with top-ups. For a trip, pick Other, then Every few days, and type how long it lasts."
+        />
       )}
       {!savedList && !errors.customDays && (
         <AppText variant="caption" color="textSecondary">

@@ -14,11 +14,11 @@ import {
   applySettingsEdit,
   getPendingChange,
   getTimingChoice,
-  isSameInterval,
   type ChangeTiming,
   type SettingsEdit,
   type TimingChoice,
 } from "@/domain/listChanges";
+import { isSameInterval } from "@/domain/listSettings";
 import { getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListEntries } from "@/hooks/useListEntries";
@@ -78,6 +78,10 @@ function TimingSheet({ list, edit, choice, onClose }: TimingSheetProps): ReactEl
       {getPendingChange(list, today) && (
         <Notice tone="warning" message="This replaces the change that was coming up." />
       )}
+      <Notice
+        tone="info"
+        message="Was an earlier allowance wrong too? Save this, then use Match my wallet."
+      />
     </Sheet>
   );
 }

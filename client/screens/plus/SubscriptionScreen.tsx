@@ -81,7 +81,7 @@ export function SubscriptionScreen(): ReactElement {
       <RowGroup>
         <Row
           icon="credit-card"
-          label="Manage or cancel"
+          label={plus.isActive ? "Manage or cancel" : "Manage subscription"}
           description={`Opens ${billing.storeName}`}
           trailing={<Icon name="external-link" size={16} color="textSecondary" />}
           onPress={openManagementPage}

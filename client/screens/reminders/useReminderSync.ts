@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import { showToast } from "@/components/Toast";
 import { useServices } from "@/context/ServicesContext";
+import { useExternalActivity } from "@/hooks/useExternalActivity";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useChangeSettings, useSettings } from "@/hooks/useSettings";
 
@@ -15,6 +16,7 @@ export function useReminderSync(): void {
   const { appLifecycle, reminderScheduler } = useServices();
   const { reminderTime, reminderDays } = useSettings();
   const changeSettings = useChangeSettings();
+  const runExternalActivity = useExternalActivity();
   const isLocked = useIsLocked();
 
   useEffect(() => {
@@ -36,9 +38,11 @@ export function useReminderSync(): void {
       if (await changeSettings({ reminderTime: null })) showToast({ tone: "error", message });
     }
 
-    async function applySchedule(time: string): Promise<void> {
+    async function applySchedule(time: string, canPrompt: boolean): Promise<void> {
       try {
-        const hasPermission = await reminderScheduler.hasPermission();
+        const hasPermission =
+          (await reminderScheduler.hasPermission()) ||
+          (canPrompt && (await runExternalActivity(() => reminderScheduler.requestPermission())));
         if (!hasPermission) await disableReminders(PERMISSION_MESSAGE);
         else if (!isStale) await reminderScheduler.schedule(time, reminderDays);
       } catch {
@@ -46,13 +50,22 @@ export function useReminderSync(): void {
       }
     }
 
-    void applySchedule(reminderTime);
+    // A restored reminder can arrive on a device that has never been asked for permission.
+    void applySchedule(reminderTime, true);
     const unsubscribe = appLifecycle.subscribe((state) => {
-      if (state === "active") void applySchedule(reminderTime);
+      if (state === "active") void applySchedule(reminderTime, false);
     });
     return () => {
       isStale = true;
       unsubscribe();
     };
-  }, [appLifecycle, changeSettings, isLocked, reminderDays, reminderScheduler, reminderTime]);
+  }, [
+    appLifecycle,
+    changeSettings,
+    isLocked,
+    reminderDays,
+    reminderScheduler,
+    reminderTime,
+    runExternalActivity,
+  ]);
 }

@@ -10,6 +10,7 @@ import { useToday } from "@/context/TodayContext";
 import { getEarlierDate, getLaterDate } from "@/domain/dates";
 import { formatShortDate } from "@/domain/format/dateFormat";
 import { formatResetDay, getPeriodLabels } from "@/domain/format/scheduleText";
+import { getPendingChange } from "@/domain/listChanges";
 import { getResetPreview, type ResetPreview } from "@/domain/resetPreview";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListEntries } from "@/hooks/useListEntries";
@@ -88,6 +89,9 @@ function ResetPreviewContent({
       <PeriodCard label="Now" summary={before} axis={axis} currency={originalList.currency} />
       <PeriodCard label="After" summary={after} axis={axis} currency={editedList.currency} />
       <AllowanceCountNotice preview={preview} currency={editedList.currency} />
+      {getPendingChange(originalList, today) && (
+        <Notice tone="warning" message="This replaces the change that was coming up." />
+      )}
       <MovedEntries preview={preview} currency={list.currency} />
     </Screen>
   );
