@@ -22,6 +22,7 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 import { LockGate } from "@/screens/lock/LockGate";
 import { PlusStatusSync } from "@/screens/plus/PlusStatusSync";
 import { RecoveryGate } from "@/screens/recovery/RecoveryGate";
+import { ReminderSync } from "@/screens/reminders/ReminderSync";
 import type { Services } from "@/services";
 import { WidgetSync } from "@/widgets/WidgetSync";
 
@@ -42,6 +43,7 @@ function AppContent({ onRetryLoad }: { onRetryLoad: () => Promise<void> }): Reac
               <PlusStatusSync />
               <RootNavigator />
               <DeepLinkHandler />
+              <ReminderSync />
               <WidgetSync />
             </RecoveryGate>
           </ErrorBoundary>

@@ -31,7 +31,6 @@ import { PlusToolsScreen } from "@/screens/plus/PlusToolsScreen";
 import { SubscriptionScreen } from "@/screens/plus/SubscriptionScreen";
 import { QuotesScreen } from "@/screens/quotes/QuotesScreen";
 import { RemindersScreen } from "@/screens/reminders/RemindersScreen";
-import { useReminderSync } from "@/screens/reminders/useReminderSync";
 import { ResetPreviewScreen } from "@/screens/resetPreview/ResetPreviewScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { WidgetHelpScreen } from "@/screens/widgetHelp/WidgetHelpScreen";
@@ -47,7 +46,6 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const { onboardingCompleted } = useSettings();
   const { dismissOverlays } = useOverlay();
-  useReminderSync();
   const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(
     () => ({
@@ -75,24 +73,30 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
+
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Reminders" component={RemindersScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Quotes" component={QuotesScreen} />
-        <Stack.Screen name="SavingIdeas" getComponent={loadSavingIdeasScreen} />
-        <Stack.Screen name="YearInView" component={YearInViewScreen} />
-        <Stack.Screen name="CalendarMonth" component={CalendarScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Jars" component={JarsScreen} />
+
         <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
-        <Stack.Screen name="MoneyStory" component={MoneyStoryScreen} />
+
+        <Stack.Screen name="SavingIdeas" getComponent={loadSavingIdeasScreen} />
+        <Stack.Screen name="Quotes" component={QuotesScreen} />
+
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
-        <Stack.Screen name="PlusTools" component={PlusToolsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="PlusTerms" component={PlusTermsScreen} />
+
+        <Stack.Screen name="PlusTools" component={PlusToolsScreen} />
         <Stack.Screen name="Bills" component={BillsScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />
+        <Stack.Screen name="YearInView" component={YearInViewScreen} />
+        <Stack.Screen name="CalendarMonth" component={CalendarScreen} />
+        <Stack.Screen name="MoneyStory" component={MoneyStoryScreen} />
 
         {/* Editors are pushed, not presented: a native modal would appear above the lock screen. */}
         <Stack.Group
@@ -103,15 +107,16 @@ export function RootNavigator(): ReactElement {
         >
           <Stack.Screen name="ListEditor" component={ListEditorScreen} />
           <Stack.Screen name="ResetPreview" component={ResetPreviewScreen} />
+          <Stack.Screen name="JarPlanEditor" component={JarPlanEditorScreen} />
           <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
           <Stack.Screen name="CheckPurchase" component={CheckPurchaseScreen} />
           <Stack.Screen name="MatchWallet" component={MatchWalletScreen} />
-          <Stack.Screen name="Reader" getComponent={loadReaderScreen} />
-          <Stack.Screen name="JarPlanEditor" component={JarPlanEditorScreen} />
           <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
           <Stack.Screen name="ContributionEditor" component={ContributionEditorScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="BillEditor" component={BillEditorScreen} />
+
+          <Stack.Screen name="Reader" getComponent={loadReaderScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,24 +9,10 @@ import type { MoneyList } from "@/domain/schemas/list";
 import type { RootState } from "@/store/rootReducer";
 import { selectActiveLists, selectList } from "@/store/selectors";
 
-import { navigationRef, type RootStackParamList } from "./routes";
+import { isFormRoute, navigationRef, type RootStackParamList } from "./routes";
 
 type RouteName = keyof RootStackParamList;
 type Destination = { name: RouteName; params?: { listId: string } } | { errorMessage: string };
-
-/** Routes that can hold unsaved input. A link opens above them instead of closing them. */
-const FORM_ROUTE_NAMES: readonly string[] = [
-  "Onboarding",
-  "ListEditor",
-  "ResetPreview",
-  "EntryEditor",
-  "CheckPurchase",
-  "MatchWallet",
-  "JarPlanEditor",
-  "GoalEditor",
-  "ContributionEditor",
-  "BillEditor",
-] satisfies RouteName[];
 
 function resolveDestination(link: DeepLink, state: RootState, today: IsoDate): Destination {
   const acceptsEntries = (list: MoneyList): boolean => getListStatus(list, today) === "active";
@@ -64,7 +50,8 @@ export function openDeepLink(link: DeepLink, state: RootState, today: IsoDate): 
     shallowEqual(topRoute.params, destination.params);
   if (isAlreadyOpen) return;
 
-  if (!routes.some(({ name }) => FORM_ROUTE_NAMES.includes(name))) {
+  // A link opens above a form, because closing the form would lose its input.
+  if (!routes.some(isFormRoute)) {
     navigationRef.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
   }
   if ("name" in destination) {

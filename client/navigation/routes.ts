@@ -21,26 +21,34 @@ export type TabParamList = {
   Lessons: undefined;
 };
 
-/** An editor creates a new record when the id of that record is omitted. */
-export type RootStackParamList = {
+/** Routes that can hold unsaved input. An editor creates a record when that record's id is omitted. */
+type FormParamList = {
   Onboarding: undefined;
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  ListDetail: { listId: string };
   ListEditor: { listId: string } | undefined;
   /** `listEditor` is set when that screen is underneath. A save then closes both. */
   ResetPreview: { editedList: MoneyList; listEditor?: { isPinned: boolean } };
+  JarPlanEditor: { listId: string; plan: ActiveJarPlan };
+
   EntryEditor: { listId: string; entryId?: string; preset?: EntryPreset };
   CheckPurchase: { listId: string };
   MatchWallet: { listId: string };
-  Jars: { listId: string };
-  JarPlanEditor: { listId: string; plan: ActiveJarPlan };
+
+  GoalEditor: { goalId: string } | undefined;
+  ContributionEditor: { goalId: string; contributionId?: string; type?: ContributionType };
+
+  BillEditor: { billId: string } | undefined;
+};
+
+export type RootStackParamList = FormParamList & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  ListDetail: { listId: string };
   History: { listId: string };
+  Jars: { listId: string };
 
   /** `isJustReached` plays the celebration. */
   GoalDetail: { goalId: string; isJustReached?: boolean };
-  GoalEditor: { goalId: string } | undefined;
-  ContributionEditor: { goalId: string; contributionId?: string; type?: ContributionType };
 
   SavingIdeas: undefined;
   Reader: { contentId: string };
@@ -51,18 +59,36 @@ export type RootStackParamList = {
   WidgetHelp: undefined;
   About: undefined;
 
-  PlusTools: undefined;
   Paywall: undefined;
   Subscription: undefined;
   PlusTerms: undefined;
+
+  PlusTools: undefined;
   Bills: undefined;
-  BillEditor: { billId: string } | undefined;
   Forecast: undefined;
   YearInView: undefined;
   /** The Calendar as a pushed screen, so that Back returns to Year in View. */
   CalendarMonth: TabParamList["Calendar"];
   MoneyStory: undefined;
 };
+
+/** A record, so that the compiler reports a key of `FormParamList` that is missing here. */
+const FORM_ROUTES: Record<keyof FormParamList, true> = {
+  Onboarding: true,
+  ListEditor: true,
+  ResetPreview: true,
+  JarPlanEditor: true,
+  EntryEditor: true,
+  CheckPurchase: true,
+  MatchWallet: true,
+  GoalEditor: true,
+  ContributionEditor: true,
+  BillEditor: true,
+};
+
+export function isFormRoute(route: { name: string }): boolean {
+  return route.name in FORM_ROUTES;
+}
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

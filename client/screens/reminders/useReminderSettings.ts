@@ -21,7 +21,7 @@ interface ReminderSettings {
   toggleDay: (weekday: number) => void;
 }
 
-/** Edits the stored settings, which `useReminderSync` then applies to the device. */
+/** Edits the stored settings, which `ReminderSync` then applies to the device. */
 export function useReminderSettings(): ReminderSettings {
   const { reminderScheduler } = useServices();
   const { reminderTime, reminderDays } = useSettings();

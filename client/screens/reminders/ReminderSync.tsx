@@ -12,7 +12,7 @@ import { PERMISSION_MESSAGE, SCHEDULING_ERROR_MESSAGE } from "./reminderMessages
  * Applies the stored reminder settings to the device whenever they change and on resume, and turns
  * them off if the device refuses. It waits for unlock, so that the user sees the explanation.
  */
-export function useReminderSync(): void {
+export function ReminderSync(): null {
   const { appLifecycle, reminderScheduler } = useServices();
   const { reminderTime, reminderDays } = useSettings();
   const changeSettings = useChangeSettings();
@@ -68,4 +68,6 @@ export function useReminderSync(): void {
     reminderTime,
     runExternalActivity,
   ]);
+
+  return null;
 }
