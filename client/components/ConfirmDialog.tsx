@@ -34,18 +34,18 @@ function ConfirmDialog({
 }: ConfirmOptions & { onClose: (isConfirmed: boolean) => void }): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const cancel = (): void => onClose(false);
+  const handleCancel = (): void => onClose(false);
   useAnnouncement(title);
 
   return (
     <View style={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}>
-      <Backdrop onPress={cancel} />
+      <Backdrop onPress={handleCancel} />
       <Animated.View
         entering={FadeIn.duration(160)}
         role="alertdialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={cancel}
+        onAccessibilityEscape={handleCancel}
         style={[styles.dialog, { backgroundColor: theme.surface, borderColor: theme.border }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -59,7 +59,7 @@ function ConfirmDialog({
             onPress={() => onClose(true)}
           />
           {cancelLabel !== null && (
-            <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+            <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
           )}
         </View>
       </Animated.View>
@@ -72,8 +72,9 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const { openOverlay } = useOverlay();
   return useCallback(
     async (options) =>
-      (await openOverlay<boolean>((close) => <ConfirmDialog {...options} onClose={close} />)) ===
-      true,
+      (await openOverlay<boolean>((closeOverlay) => (
+        <ConfirmDialog {...options} onClose={closeOverlay} />
+      ))) === true,
     [openOverlay],
   );
 }

@@ -17,32 +17,32 @@ export interface MascotProps {
   isAsleep?: boolean;
   hasCoinAbove?: boolean;
   /** Pass the screen's focus state, so that a hidden screen runs no animation. */
-  isBreathing?: boolean;
+  isAnimated?: boolean;
 }
 
-const BREATH_DURATION_MS = 4000;
+const CYCLE_DURATION_MS = 4000;
 
 export function Mascot({
   size,
   fillRatio = 0.8,
   isAsleep,
   hasCoinAbove,
-  isBreathing,
+  isAnimated,
 }: MascotProps): ReactElement {
   const markup = useMemo(
     () => drawMascot({ fillRatio, isAsleep, hasCoinAbove }),
     [fillRatio, isAsleep, hasCoinAbove],
   );
   const scale = useSharedValue(1);
-  const breathingStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    const inhale = { duration: BREATH_DURATION_MS / 2, easing: Easing.inOut(Easing.sin) };
-    scale.set(isBreathing ? withRepeat(withTiming(1.035, inhale), -1, true) : 1);
-  }, [isBreathing, scale]);
+    const timingConfig = { duration: CYCLE_DURATION_MS / 2, easing: Easing.inOut(Easing.sin) };
+    scale.set(isAnimated ? withRepeat(withTiming(1.035, timingConfig), -1, true) : 1);
+  }, [isAnimated, scale]);
 
   return (
-    <Animated.View style={[{ transformOrigin: "bottom" }, breathingStyle]}>
+    <Animated.View style={[{ transformOrigin: "bottom" }, scaleStyle]}>
       <Drawing markup={markup} size={size} />
     </Animated.View>
   );

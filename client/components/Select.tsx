@@ -64,8 +64,8 @@ function WheelSelect<T extends string | number>({
   const { openOverlay } = useOverlay();
 
   return renderTrigger(async () => {
-    const selectedValue = await openOverlay<T>((close) => (
-      <WheelSheet {...sheetProps} onClose={close} />
+    const selectedValue = await openOverlay<T>((closeOverlay) => (
+      <WheelSheet {...sheetProps} onClose={closeOverlay} />
     ));
     if (selectedValue !== null) onChange(selectedValue);
   });

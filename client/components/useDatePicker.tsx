@@ -16,14 +16,14 @@ export function useDatePicker(): (request: DateRequest) => Promise<IsoDate | nul
   const { DateTimePicker } = useServices();
 
   return async ({ title, value, minimumDate = MIN_START_DATE, maximumDate }) => {
-    const selectedDate = await openOverlay<Date>((close) => (
+    const selectedDate = await openOverlay<Date>((closeOverlay) => (
       <DateTimePicker
         title={title}
         mode="date"
         value={toLocalNoon(value)}
         minimumDate={toLocalNoon(minimumDate)}
         maximumDate={maximumDate ? toLocalNoon(maximumDate) : undefined}
-        onClose={close}
+        onClose={closeOverlay}
       />
     ));
     return selectedDate && toIsoDate(selectedDate);

@@ -70,5 +70,7 @@ function DateRangeSheet({
 export function useDateRangePicker(): (request: DateRangeRequest) => Promise<DateRange | null> {
   const { openOverlay } = useOverlay();
   return (request) =>
-    openOverlay<DateRange>((close) => <DateRangeSheet {...request} onClose={close} />);
+    openOverlay<DateRange>((closeOverlay) => (
+      <DateRangeSheet {...request} onClose={closeOverlay} />
+    ));
 }

@@ -14,9 +14,14 @@ export function useOptionPicker(): PickOption {
   const { openOverlay } = useOverlay();
 
   return ({ title, options, value }) =>
-    openOverlay((close) => (
-      <Sheet title={title} onDismiss={() => close(null)}>
-        <RadioList accessibilityLabel={title} options={options} value={value} onChange={close} />
+    openOverlay((closeOverlay) => (
+      <Sheet title={title} onDismiss={() => closeOverlay(null)}>
+        <RadioList
+          accessibilityLabel={title}
+          options={options}
+          value={value}
+          onChange={closeOverlay}
+        />
       </Sheet>
     ));
 }

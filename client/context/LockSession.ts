@@ -7,7 +7,7 @@ interface LockSessionState {
   isAuthenticated: boolean;
   isAppActive: boolean;
   isPrompting: boolean;
-  /** Null until a prompt has finished during this visit to the app. */
+  /** Null until a prompt has finished since the user last left the app. */
   lastResult: AuthenticationResult | null;
 }
 
@@ -17,8 +17,8 @@ const EXTERNAL_ACTIVITY_TIMEOUT_MS = 60_000;
 const LAUNCH_TIMEOUT_MS = 1000;
 
 /**
- * Tracks whether the user has authenticated during this visit. It is independent of `lockEnabled`,
- * so a locked journal that loads late, as after a recovery, is locked from its first render.
+ * Tracks whether the user has authenticated since last leaving the app. It is independent of
+ * `lockEnabled`, so a journal that loads late, as after a recovery, is locked from its first render.
  */
 export class LockSession {
   private state: LockSessionState;
@@ -79,12 +79,12 @@ export class LockSession {
     if (lifecycleState === "background") {
       this.isLockDeferred = this.state.isPrompting || this.hasExternalActivity();
       this.isActivityLaunching = false;
-      if (!this.isLockDeferred) this.endVisit();
+      if (!this.isLockDeferred) this.clearAuthentication();
     }
     if (lifecycleState === "active" && this.isLockDeferred) {
       this.isLockDeferred = false;
       const hasTimedOut = !this.hasActivityStartedWithin(EXTERNAL_ACTIVITY_TIMEOUT_MS);
-      if (hasTimedOut && this.state.isAuthenticated) this.endVisit();
+      if (hasTimedOut && this.state.isAuthenticated) this.clearAuthentication();
     }
     this.updateState({ isAppActive: lifecycleState === "active" });
   };
@@ -105,7 +105,7 @@ export class LockSession {
     return this.services.clock.getNow().getTime();
   }
 
-  private endVisit(): void {
+  private clearAuthentication(): void {
     this.updateState({ isAuthenticated: false, lastResult: null });
   }
 

@@ -14,8 +14,10 @@ import { useBackButton } from "@/hooks/useBackButton";
 import { useRequiredContext } from "./useRequiredContext";
 
 interface OverlayController {
-  /** Shows a sheet or a dialog. Resolves with the argument of `close`, or null on dismissal. */
-  openOverlay<T>(render: (close: (result: T | null) => void) => ReactNode): Promise<T | null>;
+  /** Shows a sheet or a dialog. Resolves with the argument of `closeOverlay`, or null on dismissal. */
+  openOverlay<T>(
+    renderContent: (closeOverlay: (result: T | null) => void) => ReactNode,
+  ): Promise<T | null>;
   dismissOverlays(): void;
 }
 
@@ -36,16 +38,20 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   const controller = useMemo<OverlayController>(
     () => ({
-      openOverlay: <T,>(render: (close: (result: T | null) => void) => ReactNode) =>
+      openOverlay: <T,>(renderContent: (closeOverlay: (result: T | null) => void) => ReactNode) =>
         new Promise<T | null>((resolve) => {
           const id = nextId.current++;
-          function close(result: T | null): void {
+          function closeOverlay(result: T | null): void {
             overlayById.current.delete(id);
             setOverlays([...overlayById.current.values()]);
             resolve(result);
           }
           Keyboard.dismiss();
-          overlayById.current.set(id, { id, content: render(close), dismiss: () => close(null) });
+          overlayById.current.set(id, {
+            id,
+            content: renderContent(closeOverlay),
+            dismiss: () => closeOverlay(null),
+          });
           setOverlays([...overlayById.current.values()]);
         }),
       dismissOverlays: () => overlayById.current.forEach((overlay) => overlay.dismiss()),

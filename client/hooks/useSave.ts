@@ -8,10 +8,10 @@ import { commitActions } from "@/store/journalStore";
 import { useAppDispatch } from "./useAppStore";
 
 /** Resolves with true once the actions are on disk. */
-type Commit = (actions: readonly UnknownAction[]) => Promise<boolean>;
+type CommitChanges = (actions: readonly UnknownAction[]) => Promise<boolean>;
 
 /** Returns a function that commits actions as one transaction, and shows a toast if that fails. */
-export function useCommit(): Commit {
+export function useCommit(): CommitChanges {
   const dispatch = useAppDispatch();
 
   return useCallback(
@@ -32,21 +32,21 @@ export function useCommit(): Commit {
 }
 
 /** `useCommit` for a form's button. A call made while another is in flight resolves with false. */
-export function useSave(): { save: Commit; isSaving: boolean } {
-  const commit = useCommit();
+export function useSave(): { saveChanges: CommitChanges; isSaving: boolean } {
+  const commitChanges = useCommit();
   const isInFlight = useRef(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function save(actions: readonly UnknownAction[]): Promise<boolean> {
+  async function saveChanges(actions: readonly UnknownAction[]): Promise<boolean> {
     if (isInFlight.current) return false;
     isInFlight.current = true;
     setIsSaving(true);
-    const isSaved = await commit(actions);
+    const isSaved = await commitChanges(actions);
     isInFlight.current = false;
     setIsSaving(false);
     if (isSaved) playLightHaptic();
     return isSaved;
   }
 
-  return { save, isSaving };
+  return { saveChanges, isSaving };
 }

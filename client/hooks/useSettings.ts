@@ -12,6 +12,6 @@ export function useSettings(): Settings {
 
 /** Returns a function that commits `changes` and resolves with whether that succeeded. */
 export function useChangeSettings(): (changes: Partial<Settings>) => Promise<boolean> {
-  const commit = useCommit();
-  return useCallback((changes) => commit([settingsChanged(changes)]), [commit]);
+  const commitChanges = useCommit();
+  return useCallback((changes) => commitChanges([settingsChanged(changes)]), [commitChanges]);
 }

@@ -10,13 +10,13 @@ import { useConfirm } from "@/components/ConfirmDialog";
 /** Asks before the screen is removed while `isDirty`, unless `useFinishEditing` removes it. */
 export function useDiscardGuard(isDirty: boolean): void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   usePreventRemove(isDirty, async ({ data: { action } }) => {
     const isFinished = action.payload !== undefined && "isEditingFinished" in action.payload;
     const canLeave =
       isFinished ||
-      (await confirm({
+      (await requestConfirmation({
         title: "Leave without saving?",
         message: "What you changed here will be lost.",
         confirmLabel: "Discard changes",

@@ -13,12 +13,12 @@ import { useBackupContext } from "./useBackupContext";
 export function useBackupExport(): () => Promise<void> {
   const context = useBackupContext();
   const today = useToday();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const changeSettings = useChangeSettings();
   const runExternalActivity = useExternalActivity();
 
   async function explainRefusal(reason: string): Promise<null> {
-    await confirm({
+    await requestConfirmation({
       title: "The backup wasn’t made.",
       message: `${reason} You can still export each list as CSV.`,
       confirmLabel: "OK",
@@ -33,7 +33,7 @@ export function useBackupExport(): () => Promise<void> {
 
     const fileWithoutPhotos = await writeBackupFile(context, { includesPhotos: false });
     if (!fileWithoutPhotos) return explainRefusal(`Your journal is over ${BACKUP_LIMIT_TEXT}.`);
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Leave the photos out?",
       message: `With photos, this backup would be over ${BACKUP_LIMIT_TEXT}, which is too big to restore. Everything else fits, and your photos stay on this phone.`,
       confirmLabel: "Back up without photos",

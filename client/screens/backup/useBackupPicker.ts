@@ -17,7 +17,7 @@ import { readBackupFile } from "@/store/backup/restore";
 export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup | null> {
   const { fileStore } = useServices();
   const today = useToday();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const runExternalActivity = useExternalActivity();
 
   function confirmRestore(backup: Backup, currentJournal?: Journal): Promise<boolean> {
@@ -29,7 +29,7 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
         `It replaces what’s here now: ${describeJournal(currentJournal)}. You can undo that in Settings for ${UNDO_RETENTION_DAYS} days.`,
       );
     } else paragraphs.push("App lock, widgets and Plus are set up on each phone.");
-    return confirm({
+    return requestConfirmation({
       title: "Restore this backup?",
       message: paragraphs.join("\n\n"),
       confirmLabel: "Restore",
@@ -45,7 +45,7 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
       return (await confirmRestore(backup, currentJournal)) ? backup : null;
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
-      await confirm({
+      await requestConfirmation({
         title: "That file won’t work.",
         message: `${error.userMessage}\n\nNothing on this phone was changed.`,
         confirmLabel: "OK",

@@ -18,7 +18,7 @@ interface UndoRestore {
 export function useUndoRestore(): UndoRestore {
   const context = useBackupContext();
   const today = useToday();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const [canUndo, setCanUndo] = useState(false);
 
   const refreshCanUndo = useCallback(
@@ -36,7 +36,7 @@ export function useUndoRestore(): UndoRestore {
       showToast({ tone: "error", message: "The journal from before the restore didn’t open." });
       return;
     }
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Undo the restore?",
       message: `You’ll get back your journal from ${formatCreationDate(snapshot, today)}: ${describeJournal(snapshot.journal)}.\n\nAnything you added since then will be gone, so back up first if you want to keep it.`,
       confirmLabel: "Undo",

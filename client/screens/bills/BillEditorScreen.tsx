@@ -20,7 +20,7 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
   const today = useToday();
   const { isActive } = usePlus();
   const { paidDueDates } = useBills();
-  // Read once, so that midnight does not make an untouched date look edited.
+  // Read once, so that a date change at midnight does not mark the due date as edited.
   const [savedOccurrence] = useState(
     () => bill && { bill, dueDate: getPayableDueDate(bill, paidDueDates, today) },
   );

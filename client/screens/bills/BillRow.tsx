@@ -48,11 +48,11 @@ function DateTile({ dueDate }: Pick<BillRowProps, "dueDate">): ReactElement {
 export function BillRow({ bill, dueDate, onPress }: BillRowProps): ReactElement {
   const today = useToday();
   const list = useList(bill.listId ?? undefined);
-  const amount = useMoneyFormat(bill.currency).formatAmount(bill.amountMinor);
+  const amountText = useMoneyFormat(bill.currency).formatAmount(bill.amountMinor);
   const listLabel = list ? `${list.name}${list.archived ? " (archived)" : ""}` : "No list";
   const schedule = formatBillSchedule(bill);
   const status = dueDate ? formatDueStatus(dueDate, today) : "Paused";
-  const accessibilityLabel = [bill.name, amount, status, schedule, listLabel].join(", ");
+  const accessibilityLabel = [bill.name, amountText, status, schedule, listLabel].join(", ");
 
   const content = (
     <>
@@ -62,7 +62,7 @@ export function BillRow({ bill, dueDate, onPress }: BillRowProps): ReactElement 
           <AppText variant="bodyStrong" style={styles.name}>
             {bill.name}
           </AppText>
-          <AppText variant="title">{amount}</AppText>
+          <AppText variant="title">{amountText}</AppText>
         </HStack>
         <AppText variant="caption" color="textSecondary">
           {schedule} · {listLabel}

@@ -27,12 +27,12 @@ import { PlusGate } from "../shared/PlusGate";
 const TITLE = "Bill Planner";
 
 function NoBillsState(): ReactElement {
-  const { gradientName, draw } = PLUS_FEATURES.bills;
+  const { gradientName, drawFigure } = PLUS_FEATURES.bills;
 
   return (
     <EmptyState
       gradientName={gradientName}
-      figure={<Drawing markup={draw()} size={112} />}
+      figure={<Drawing markup={drawFigure()} size={112} />}
       title={
         <>
           See your bills <Accent>coming</Accent>.

@@ -27,12 +27,12 @@ export function useBillActions(occurrence: BillOccurrence): BillActions {
   const today = useToday();
   const lists = useActiveLists();
   const offerUndo = useUndoOffer();
-  const { save } = useSave();
-  const confirm = useConfirm();
+  const { saveChanges } = useSave();
+  const requestConfirmation = useConfirm();
   const pickList = useBillListPicker();
 
   async function advanceSchedule(message: string): Promise<void> {
-    if (!(await save([billSaved(skipOccurrence(occurrence))]))) return;
+    if (!(await saveChanges([billSaved(skipOccurrence(occurrence))]))) return;
     offerUndo(message, [billSaved(bill)]);
   }
 
@@ -59,18 +59,19 @@ export function useBillActions(occurrence: BillOccurrence): BillActions {
 
   async function togglePause(): Promise<void> {
     const changedBill = bill.active ? { ...bill, active: false } : resumeBill(bill, today);
-    if (await save([billSaved(changedBill)]))
+    if (await saveChanges([billSaved(changedBill)]))
       showToast({ message: bill.active ? "Bill paused" : "Bill resumed" });
   }
 
   async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Delete this bill?",
       message: `Payments you recorded for ${bill.name} stay in your history.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed && (await save([billDeleted(bill.id)]))) showToast({ message: "Bill deleted" });
+    if (isConfirmed && (await saveChanges([billDeleted(bill.id)])))
+      showToast({ message: "Bill deleted" });
   }
 
   return {

@@ -36,7 +36,7 @@ export function useBillForm(savedOccurrence: BillOccurrence | undefined): BillFo
   const locale = useLocale();
   const defaultList = useActiveLists().at(0);
   const identity = useRecordIdentity();
-  const { save, isSaving } = useSave();
+  const { saveChanges, isSaving } = useSave();
   const finishEditing = useFinishEditing();
   const { draft, updateDraft, isDirty, isSubmitted, handleSubmit } = useDraft(() =>
     savedOccurrence
@@ -53,7 +53,7 @@ export function useBillForm(savedOccurrence: BillOccurrence | undefined): BillFo
   );
 
   const submitForm = handleSubmit(async () => {
-    if (hasErrors(errors) || !(await save([billSaved(bill)]))) return;
+    if (hasErrors(errors) || !(await saveChanges([billSaved(bill)]))) return;
     showToast({ message: "Bill saved" });
     finishEditing();
   });

@@ -70,8 +70,8 @@ export function useBillMenu(occurrence: BillOccurrence, actions: BillActions): (
   const { openOverlay } = useOverlay();
 
   return async () => {
-    const actionName = await openOverlay<keyof BillActions>((close) => (
-      <BillMenu {...occurrence} onClose={close} />
+    const actionName = await openOverlay<keyof BillActions>((closeOverlay) => (
+      <BillMenu {...occurrence} onClose={closeOverlay} />
     ));
     if (actionName) await actions[actionName]();
   };

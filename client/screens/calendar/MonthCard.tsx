@@ -46,10 +46,10 @@ export function MonthCard({ calendar, onSelectDate, onShowToday }: MonthCardProp
         ))}
       </HStack>
       <View role="radiogroup" aria-label={formatMonth(grid.month, today)}>
-        {grid.weeks.map((week, row) => (
-          <HStack key={row}>
-            {week.map((day, column) => (
-              <VStack key={column} fill>
+        {grid.weeks.map((week, rowIndex) => (
+          <HStack key={rowIndex}>
+            {week.map((day, columnIndex) => (
+              <VStack key={columnIndex} fill>
                 {day && (
                   <DayCell
                     {...day}

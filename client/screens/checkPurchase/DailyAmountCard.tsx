@@ -52,7 +52,7 @@ function DailyFigure({ label, amountMinor, currency, align }: DailyFigureProps):
 }
 
 /** One bar for each remaining day, or a single bar when more than a week remains. */
-function DayBars({
+function RemainingDays({
   summary,
   fillRatio,
 }: {
@@ -117,7 +117,7 @@ export function DailyAmountCard({
             align="right"
           />
         </HStack>
-        <DayBars
+        <RemainingDays
           summary={summary}
           fillRatio={getFillRatio(dailyAmountAfterMinor, summary.dailyAmountMinor)}
         />

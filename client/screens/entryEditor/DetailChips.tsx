@@ -18,11 +18,11 @@ import type { EntryForm } from "./useEntryForm";
 
 function EntryDateChip({ form }: { form: EntryForm }): ReactElement {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { list, baseEntry, draft, updateDraft, today } = form;
 
   async function offerEarlierStart(startDate: IsoDate): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Start the list earlier?",
       message: `This list starts on ${formatShortDate(list.startDate, today)}. To add something on ${formatShortDate(startDate, today)}, it needs to start by then.`,
       confirmLabel: "See what changes",

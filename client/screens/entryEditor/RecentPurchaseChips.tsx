@@ -28,13 +28,13 @@ export function RecentPurchaseChips({ form }: { form: EntryForm }): ReactElement
   return (
     <ChipScroller>
       {purchases.map((purchase, index) => {
-        const amount = formatAmount(purchase.amountMinor);
+        const amountText = formatAmount(purchase.amountMinor);
         return (
           <Chip
             key={purchase.id}
             label={purchase.note}
-            suffix={amount}
-            accessibilityLabel={`Repeat ${purchase.note} ${amount}`}
+            suffix={amountText}
+            accessibilityLabel={`Repeat ${purchase.note} ${amountText}`}
             icon={index === 0 ? "rotate-ccw" : undefined}
             onPress={() => repeatPurchase(purchase)}
           />

@@ -52,9 +52,9 @@ export function useEntryForm(
   const entries = useListEntries(list.id);
   const jars = useListJars(list.id);
   const identity = useRecordIdentity();
-  const { save, isSaving } = useSave();
+  const { saveChanges, isSaving } = useSave();
   const offerUndo = useUndoOffer();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const finishEditing = useFinishEditing();
 
   const isNew = savedEntry === undefined;
@@ -88,19 +88,19 @@ export function useEntryForm(
   const { entry, errors } = resolveEntryDraft(draft, context);
 
   const submitForm = handleSubmit(async () => {
-    if (hasErrors(errors) || !(await save([entrySaved(entry)]))) return;
+    if (hasErrors(errors) || !(await saveChanges([entrySaved(entry)]))) return;
     showToast({ message: `${getKindLabel(entry)} saved` });
     finishEditing();
   });
 
   async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Delete this entry?",
       message: "Your list will add up as if it never happened.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed || !(await save([entryDeleted(baseEntry)]))) return;
+    if (!isConfirmed || !(await saveChanges([entryDeleted(baseEntry)]))) return;
     offerUndo("Entry deleted", [entrySaved(baseEntry)]);
     finishEditing();
   }

@@ -46,8 +46,8 @@ export function useContributionForm(
   const locale = useLocale();
   const { contributions, savedMinor } = useGoalContributions(goal.id);
   const identity = useRecordIdentity();
-  const { save, isSaving } = useSave();
-  const confirm = useConfirm();
+  const { saveChanges, isSaving } = useSave();
+  const requestConfirmation = useConfirm();
   const finishEditing = useFinishEditing();
 
   const { id } = savedContribution ?? identity;
@@ -76,7 +76,7 @@ export function useContributionForm(
   );
 
   const submitForm = handleSubmit(async () => {
-    if (hasErrors(errors) || !(await save([contributionSaved(contribution)]))) return;
+    if (hasErrors(errors) || !(await saveChanges([contributionSaved(contribution)]))) return;
     if (resultingProgress.status === "reached" && savedMinor < goal.targetMinor) {
       showToast({ message: "You reached your goal" });
       finishEditing(StackActions.popTo("GoalDetail", { goalId: goal.id, isJustReached: true }));
@@ -89,7 +89,7 @@ export function useContributionForm(
   async function confirmDelete(): Promise<void> {
     const deletionError = getDeletionError(context);
     if (deletionError) {
-      await confirm({
+      await requestConfirmation({
         title: "That would go below zero",
         message: deletionError,
         confirmLabel: "OK",
@@ -98,13 +98,13 @@ export function useContributionForm(
       return;
     }
 
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Delete this amount?",
       message: "Your goal will add up as if it never happened.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed || !(await save([contributionDeleted(id)]))) return;
+    if (!isConfirmed || !(await saveChanges([contributionDeleted(id)]))) return;
     showToast({ message: "Amount deleted" });
     finishEditing();
   }

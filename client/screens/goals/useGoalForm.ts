@@ -43,8 +43,8 @@ export function useGoalForm(savedGoal: Goal | undefined): GoalForm {
   const locale = useLocale();
   const defaultCurrency = useActiveLists().at(0)?.currency ?? locale.currency;
   const identity = useRecordIdentity();
-  const { save, isSaving } = useSave();
-  const confirm = useConfirm();
+  const { saveChanges, isSaving } = useSave();
+  const requestConfirmation = useConfirm();
   const finishEditing = useFinishEditing();
 
   const baseGoal = savedGoal ?? createBlankGoal({ ...identity, currency: defaultCurrency });
@@ -58,19 +58,19 @@ export function useGoalForm(savedGoal: Goal | undefined): GoalForm {
   const hasPreview = goal.deadline !== null && !errors.target && !errors.deadline;
 
   const submitForm = handleSubmit(async () => {
-    if (hasErrors(errors) || !(await save([goalSaved(goal)]))) return;
+    if (hasErrors(errors) || !(await saveChanges([goalSaved(goal)]))) return;
     showToast({ message: "Goal saved" });
     finishEditing();
   });
 
   async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete “${baseGoal.name}”?`,
       message: "Its history goes with it, and your lists stay the same. This can’t be undone.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed || !(await save([goalDeleted(baseGoal.id)]))) return;
+    if (!isConfirmed || !(await saveChanges([goalDeleted(baseGoal.id)]))) return;
     showToast({ message: "Goal deleted" });
     finishEditing(StackActions.popToTop());
   }

@@ -29,14 +29,14 @@ export function useGoalOverview(): GoalOverview {
   const contributions = useFocusedSelector((state) => state.contributions);
 
   return useMemo(() => {
-    const items = goals.map((goal) => ({
+    const goalsWithProgress = goals.map((goal) => ({
       goal,
       progress: getGoalProgress(goal, getSavedAmount(goal.id, contributions), today),
     }));
     return {
       goals: [
-        ...items.filter(({ progress }) => progress.status !== "reached"),
-        ...items.filter(({ progress }) => progress.status === "reached"),
+        ...goalsWithProgress.filter(({ progress }) => progress.status !== "reached"),
+        ...goalsWithProgress.filter(({ progress }) => progress.status === "reached"),
       ],
       savedByCurrency: getSavedByCurrency(goals, contributions),
     };

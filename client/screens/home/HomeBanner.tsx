@@ -40,7 +40,7 @@ export function HomeBanner({
       }
     >
       {!isEmpty && <DroppingCoin mascotSize={mascotSize} isFocused={isFocused} />}
-      <Mascot size={mascotSize} fillRatio={fillRatio} isBreathing={isFocused} />
+      <Mascot size={mascotSize} fillRatio={fillRatio} isAnimated={isFocused} />
     </HeroBanner>
   );
 }

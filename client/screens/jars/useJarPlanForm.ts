@@ -17,10 +17,10 @@ import {
   applyJarPlanEdit,
   createJarPlanIdentity,
   disableJarPlan,
-  enableCarryOver,
   type ActiveJarPlan,
   type JarPlanChange,
 } from "@/domain/jarPlans";
+import { enableCarryOver } from "@/domain/listChanges";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useListEntries } from "@/hooks/useListEntries";
 import { useListJars } from "@/hooks/useListJars";
@@ -95,8 +95,8 @@ function useJarPlanPreview(
 export function useJarPlanForm(list: MoneyList, initialPlan: ActiveJarPlan): JarPlanForm {
   const today = useToday();
   const jars = useListJars(list.id);
-  const { save, isSaving } = useSave();
-  const confirm = useConfirm();
+  const { saveChanges, isSaving } = useSave();
+  const requestConfirmation = useConfirm();
   const finishEditing = useFinishEditing();
 
   // The names are separate state, so that typing one does not traverse the entries.
@@ -128,7 +128,7 @@ export function useJarPlanForm(list: MoneyList, initialPlan: ActiveJarPlan): Jar
 
   async function submitForm(): Promise<void> {
     if (!canSave) return;
-    const isSaved = await save([
+    const isSaved = await saveChanges([
       listSaved(preview.list),
       ...preview.jars.map((jar) => jarSaved(jar)),
       ...preview.transfers.map((transfer) => entrySaved(transfer)),
@@ -139,13 +139,14 @@ export function useJarPlanForm(list: MoneyList, initialPlan: ActiveJarPlan): Jar
   }
 
   async function confirmDisable(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Turn jars off?",
       message:
         "Your list keeps all its money and entries. If you turn jars back on after your next allowance, what’s left is shared out fresh.",
       confirmLabel: "Turn off",
     });
-    if (!isConfirmed || !(await save([listSaved(disableJarPlan(list, jars, today))]))) return;
+    if (!isConfirmed || !(await saveChanges([listSaved(disableJarPlan(list, jars, today))])))
+      return;
     showToast({ message: "Jars are off" });
     finishEditing();
   }

@@ -17,8 +17,7 @@ import { LessonCard } from "./LessonCard";
 /** The serif face draws the digit 1 like the letter l, so the headline spells its numbers. */
 const COUNT_WORDS = ["One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine"];
 
-/** Returns the headline's plain and accented text. */
-function getHeadlineParts(completedCount: number): [string, string] {
+function getHeadlineParts(completedCount: number): [plainText: string, accentText: string] {
   if (completedCount === 0) return ["Get good with money,", "a few minutes at a time"];
   if (completedCount === LESSONS.length) return ["Every lesson,", "tucked away"];
   return [

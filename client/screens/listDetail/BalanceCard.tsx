@@ -32,23 +32,27 @@ function getCaption(
 ): string {
   if (!isCurrent || summary.status === "archived")
     return `${formatAmount(period.spentMinor)} spent`;
-  const days = formatCount(summary.remainingDayCount, "day");
+  const dayCountText = formatCount(summary.remainingDayCount, "day");
   const isDivisible = summary.remainingMinor > 0 && summary.remainingDayCount > 1;
   return isDivisible
-    ? `${formatAmount(summary.dailyAmountMinor)} a day for ${days}`
-    : `${days} left`;
+    ? `${formatAmount(summary.dailyAmountMinor)} a day for ${dayCountText}`
+    : `${dayCountText} left`;
 }
 
 function PeriodBalance({ list, browser }: BalanceCardProps): ReactElement {
   const { openOverlay } = useOverlay();
   const isCompact = useIsCompact();
   const moneyFormat = useMoneyFormat(list.currency);
-  const { period, showPrevious, showNext } = browser;
-  const range = formatDateRange(period, useToday());
+  const { period, showPreviousPeriod, showNextPeriod } = browser;
+  const rangeText = formatDateRange(period, useToday());
 
   function showBreakdown(): void {
-    void openOverlay((close) => (
-      <BreakdownSheet period={period} currency={list.currency} onDismiss={() => close(null)} />
+    void openOverlay((closeOverlay) => (
+      <BreakdownSheet
+        period={period}
+        currency={list.currency}
+        onDismiss={() => closeOverlay(null)}
+      />
     ));
   }
 
@@ -61,21 +65,21 @@ function PeriodBalance({ list, browser }: BalanceCardProps): ReactElement {
           maxScale={1.3}
           style={styles.periodLabel}
         >
-          {period.remainingMinor < 0 ? range : `Left · ${range}`}
+          {period.remainingMinor < 0 ? rangeText : `Left · ${rangeText}`}
         </AppText>
         <IconButton
           icon="chevron-left"
           variant="onInverse"
           accessibilityLabel="Earlier period"
-          disabled={!showPrevious}
-          onPress={() => showPrevious?.()}
+          disabled={!showPreviousPeriod}
+          onPress={() => showPreviousPeriod?.()}
         />
         <IconButton
           icon="chevron-right"
           variant="onInverse"
           accessibilityLabel="Later period"
-          disabled={!showNext}
-          onPress={() => showNext?.()}
+          disabled={!showNextPeriod}
+          onPress={() => showNextPeriod?.()}
         />
       </HStack>
       <BalanceText amountMinor={period.remainingMinor} currency={list.currency} isOnInverse />

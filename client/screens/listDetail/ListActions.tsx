@@ -45,13 +45,13 @@ function ActionButton({
 
 export function ListActions({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
-  const { saveUnarchived, confirmDelete } = useListActions(list);
+  const { saveUnarchivedList, confirmDelete } = useListActions(list);
   const params = { listId: list.id };
 
   return (
     <HStack align="flex-start">
       {list.archived ? (
-        <ActionButton icon="rotate-ccw" label="Unarchive" isPrimary onPress={saveUnarchived} />
+        <ActionButton icon="rotate-ccw" label="Unarchive" isPrimary onPress={saveUnarchivedList} />
       ) : (
         <>
           <ActionButton

@@ -18,8 +18,8 @@ export interface PeriodBrowser {
   isCurrent: boolean;
   /** True if an entry is dated after the current period, as after traveling west. */
   hasLaterEntries: boolean;
-  showPrevious: (() => void) | null;
-  showNext: (() => void) | null;
+  showPreviousPeriod: (() => void) | null;
+  showNextPeriod: (() => void) | null;
 }
 
 export function usePeriodBrowser(list: MoneyList): PeriodBrowser {
@@ -49,8 +49,8 @@ export function usePeriodBrowser(list: MoneyList): PeriodBrowser {
     periodEntries,
     isCurrent: period.startDate === summary.startDate,
     hasLaterEntries: lastEntryDate > summary.endDate,
-    showPrevious:
+    showPreviousPeriod:
       period.startDate > list.startDate ? () => showDate(addDays(period.startDate, -1)) : null,
-    showNext: hasNext ? () => showDate(getNextResetDate(period)) : null,
+    showNextPeriod: hasNext ? () => showDate(getNextResetDate(period)) : null,
   };
 }

@@ -34,7 +34,7 @@ export function PendingChangeCard({
 
   if (!pendingChange) return null;
   const { settings, startDate } = pendingChange;
-  const split = getSplitAmounts(settings)
+  const splitText = getSplitAmounts(settings)
     .map((amountMinor) => formatAmount(amountMinor))
     .join(" / ");
 
@@ -45,7 +45,8 @@ export function PendingChangeCard({
         {formatAmount(settings.allowanceMinor)} {formatFrequency(settings)}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        Split {split}. {settings.carryOver ? "Leftovers are kept." : "It starts fresh each time."}
+        Split {splitText}.{" "}
+        {settings.carryOver ? "Leftovers are kept." : "It starts fresh each time."}
       </AppText>
       {changesSettings(list, edit, today) && (
         <Notice tone="warning" message="Saving what you changed below cancels this." />

@@ -97,8 +97,8 @@ export function useTimingPrompt(): (
   return async (list, edit) => {
     const choice = getTimingChoice(list, edit, today);
     if (!choice) return "now";
-    return openOverlay<ChangeTiming>((close) => (
-      <TimingSheet list={list} edit={edit} choice={choice} onClose={close} />
+    return openOverlay<ChangeTiming>((closeOverlay) => (
+      <TimingSheet list={list} edit={edit} choice={choice} onClose={closeOverlay} />
     ));
   };
 }

@@ -33,7 +33,7 @@ export function useWalletForm(list: MoneyList): WalletForm {
   const entries = useListEntries(list.id);
   const jars = useListJars(list.id);
   const identity = useRecordIdentity();
-  const { save, isSaving } = useSave();
+  const { saveChanges, isSaving } = useSave();
   const finishEditing = useFinishEditing();
   const [amountText, setAmountText] = useState("");
   useDiscardGuard(amountText !== "");
@@ -46,16 +46,16 @@ export function useWalletForm(list: MoneyList): WalletForm {
     };
   }, [list, jars, entries, identity, today]);
 
-  const wallet = validateAmount(amountText, list.currency, useLocale(), { allowZero: true });
-  const adjustment = wallet.errorMessage
+  const validation = validateAmount(amountText, list.currency, useLocale(), { allowZero: true });
+  const adjustment = validation.errorMessage
     ? null
-    : getWalletAdjustment(wallet.amountMinor, remainingMinor, jarBalances);
+    : getWalletAdjustment(validation.amountMinor, remainingMinor, jarBalances);
   const isTooLarge = adjustment !== null && adjustment.amountMinor > MAX_AMOUNT_MINOR;
 
   async function submitForm(): Promise<void> {
     if (adjustment) {
       const entry = createEntry({ ...identity, ...adjustment, listId: list.id, date: today });
-      if (!(await save([entrySaved(entry)]))) return;
+      if (!(await saveChanges([entrySaved(entry)]))) return;
     }
     showToast({ message: "Your list matches your wallet" });
     finishEditing();
@@ -66,7 +66,9 @@ export function useWalletForm(list: MoneyList): WalletForm {
     setAmountText,
     remainingMinor,
     adjustment,
-    errorMessage: isTooLarge ? "That difference is too large for one entry." : wallet.errorMessage,
+    errorMessage: isTooLarge
+      ? "That difference is too large for one entry."
+      : validation.errorMessage,
     isSaving,
     submitForm,
   };

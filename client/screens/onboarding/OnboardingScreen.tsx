@@ -54,7 +54,7 @@ export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboardin
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const changeSettings = useChangeSettings();
-  const swiper = useRef<Onboarding>(null);
+  const swiperRef = useRef<Onboarding>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
   async function finishOnboarding(routeNames: ("Tabs" | "ListEditor")[]): Promise<void> {
@@ -81,7 +81,7 @@ export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboardin
             {pageIndex < ONBOARDING_PAGES.length - 1 ? (
               <Button
                 label="Next"
-                onPress={() => swiper.current?.goToPage(pageIndex + 1, !isMotionReduced)}
+                onPress={() => swiperRef.current?.goToPage(pageIndex + 1, !isMotionReduced)}
               />
             ) : (
               <Button
@@ -94,7 +94,7 @@ export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboardin
         }
       >
         <Onboarding
-          ref={swiper}
+          ref={swiperRef}
           controlStatusBar={false}
           showPagination={false}
           containerStyles={styles.page}

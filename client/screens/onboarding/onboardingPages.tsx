@@ -16,7 +16,7 @@ export const ONBOARDING_PAGES: readonly OnboardingContent[] = [
     ),
     message:
       "Write down what you spend and see what’s left for each day. No account, no bank, no ads.",
-    renderFigure: (size) => <Mascot size={size} hasCoinAbove isBreathing />,
+    renderFigure: (size) => <Mascot size={size} hasCoinAbove isAnimated />,
   },
   {
     label: "Yours alone",

@@ -34,7 +34,7 @@ function ShutterButton(props: { disabled: boolean; onPress: () => void }): React
 
 function Viewfinder({ onCapture }: { onCapture: (imageUri: string) => void }): ReactElement {
   const { Preview } = useServices().camera;
-  const camera = useRef<CameraHandle>(null);
+  const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraPreviewProps["facing"]>("back");
   const [status, setStatus] = useState<CameraStatus>("starting");
   const handleReady = useCallback(() => setStatus("ready"), []);
@@ -42,11 +42,11 @@ function Viewfinder({ onCapture }: { onCapture: (imageUri: string) => void }): R
   const isBusy = status === "starting" || status === "capturing";
 
   async function takePicture(): Promise<void> {
-    if (!camera.current) return;
+    if (!cameraRef.current) return;
     setStatus("capturing");
     playLightHaptic();
     try {
-      onCapture(await camera.current.takePicture());
+      onCapture(await cameraRef.current.takePicture());
     } catch {
       setStatus("captureFailed");
     }
@@ -64,7 +64,7 @@ function Viewfinder({ onCapture }: { onCapture: (imageUri: string) => void }): R
   return (
     <>
       <View style={styles.preview}>
-        <Preview ref={camera} facing={facing} onReady={handleReady} onError={handleError} />
+        <Preview ref={cameraRef} facing={facing} onReady={handleReady} onError={handleError} />
       </View>
       {status === "captureFailed" && (
         <VStack align="center" style={styles.notice}>

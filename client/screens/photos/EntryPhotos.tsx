@@ -50,12 +50,12 @@ export function AddPhotoButton({ photoRefs, onChange }: EntryPhotosProps): React
 
 export function EntryThumbnails({ photoRefs, onChange }: EntryPhotosProps): ReactElement {
   const viewPhotos = usePhotoViewer();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function openViewer(initialIndex: number): Promise<void> {
     const result = await viewPhotos({ photoRefs, initialIndex, canRemove: true });
     if (!result) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Remove this photo?",
       message: "It comes off the entry when you save.",
       confirmLabel: "Remove",

@@ -47,10 +47,10 @@ function PhotoViewer({
 }: ViewerOptions & { onClose: (result: ViewerResult) => void }): ReactElement {
   const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
   const isMotionReduced = useReducedMotion();
-  const pager = useRef<ScrollView>(null);
+  const pagerRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const scrollToPhoto = (index: number, animated: boolean): void =>
-    pager.current?.scrollTo({ x: index * width, animated });
+    pagerRef.current?.scrollTo({ x: index * width, animated });
 
   return (
     <PhotoOverlay
@@ -67,7 +67,7 @@ function PhotoViewer({
       }
     >
       <ScrollView
-        ref={pager}
+        ref={pagerRef}
         style={styles.pager}
         horizontal
         pagingEnabled
@@ -115,7 +115,9 @@ function PhotoViewer({
 export function usePhotoViewer(): (options: ViewerOptions) => Promise<ViewerResult> {
   const { openOverlay } = useOverlay();
   return (options) =>
-    openOverlay<ViewerResult>((close) => <PhotoViewer {...options} onClose={close} />);
+    openOverlay<ViewerResult>((closeOverlay) => (
+      <PhotoViewer {...options} onClose={closeOverlay} />
+    ));
 }
 
 const styles = StyleSheet.create({

@@ -45,13 +45,13 @@ export function useAddPhoto(): () => Promise<string | null> {
   const { camera, linkOpener, photoStore } = useServices();
   const { isActive: isPlusActive } = usePlus();
   const { openOverlay } = useOverlay();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const promptUpgrade = useUpgradePrompt();
   const runExternalActivity = useExternalActivity();
 
   async function explainDenial(source: PhotoSource): Promise<null> {
     const labels = { confirmLabel: "Open settings", cancelLabel: "Not now" };
-    if (await confirm({ ...DENIAL_TEXT_BY_SOURCE[source], ...labels }))
+    if (await requestConfirmation({ ...DENIAL_TEXT_BY_SOURCE[source], ...labels }))
       await linkOpener.openSystemSettings();
     return null;
   }
@@ -59,7 +59,7 @@ export function useAddPhoto(): () => Promise<string | null> {
   async function captureImage(): Promise<string | null> {
     const isGranted = await runExternalActivity(() => camera.requestPermission());
     if (!isGranted) return explainDenial("camera");
-    return openOverlay<string>((close) => <CameraOverlay onClose={close} />);
+    return openOverlay<string>((closeOverlay) => <CameraOverlay onClose={closeOverlay} />);
   }
 
   async function importImage(imageUri: string): Promise<string | null> {
@@ -71,7 +71,9 @@ export function useAddPhoto(): () => Promise<string | null> {
       return null;
     });
     // Covers the form, so that it cannot be saved without the photo.
-    await openOverlay((close) => <ImportProgress result={result} onDone={() => close(null)} />);
+    await openOverlay((closeOverlay) => (
+      <ImportProgress result={result} onDone={() => closeOverlay(null)} />
+    ));
     return result;
   }
 
@@ -80,7 +82,9 @@ export function useAddPhoto(): () => Promise<string | null> {
       await promptUpgrade("photos");
       return null;
     }
-    const source = await openOverlay<PhotoSource>((close) => <SourceSheet onClose={close} />);
+    const source = await openOverlay<PhotoSource>((closeOverlay) => (
+      <SourceSheet onClose={closeOverlay} />
+    ));
     if (!source) return null;
 
     const request =

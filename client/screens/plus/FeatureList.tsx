@@ -13,10 +13,10 @@ import { PLUS_FEATURES } from "../shared/plusFeatures";
 export function FeatureList(): ReactElement {
   return (
     <RowGroup>
-      {Object.values(PLUS_FEATURES).map(({ name, summary, gradientName, draw }) => (
+      {Object.values(PLUS_FEATURES).map(({ name, summary, gradientName, drawFigure }) => (
         <HStack key={name} accessible gap="md" style={styles.row}>
           <GradientTile gradientName={gradientName} style={styles.thumbnail}>
-            <Drawing markup={draw()} size={36} />
+            <Drawing markup={drawFigure()} size={36} />
           </GradientTile>
           <VStack fill>
             <AppText variant="bodyStrong">{name}</AppText>

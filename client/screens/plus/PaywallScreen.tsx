@@ -31,7 +31,7 @@ function PaywallLayout({ headline, subtitle, footer, children }: PaywallLayoutPr
 
   return (
     <HeroScreen
-      mascot={{ hasCoinAbove: true, isBreathing: useIsFocused() }}
+      mascot={{ hasCoinAbove: true, isAnimated: useIsFocused() }}
       bannerRatio={0.15}
       bannerAction={
         <IconButton

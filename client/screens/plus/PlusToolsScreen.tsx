@@ -30,7 +30,7 @@ function ToolCard({ feature, routeName }: (typeof TOOLS)[number]): ReactElement 
   const navigation = useNavigation();
   const { isActive } = usePlus();
   const isCompact = useIsCompact();
-  const { name, summary, gradientName, draw } = PLUS_FEATURES[feature];
+  const { name, summary, gradientName, drawFigure } = PLUS_FEATURES[feature];
 
   return (
     <Touchable
@@ -40,7 +40,7 @@ function ToolCard({ feature, routeName }: (typeof TOOLS)[number]): ReactElement 
     >
       <Card isPadded={false} style={styles.card}>
         <GradientTile gradientName={gradientName} style={styles.tile}>
-          <Drawing markup={draw()} size={100} />
+          <Drawing markup={drawFigure()} size={100} />
           {!isActive && (
             <Card isPadded={false} style={styles.lockBadge}>
               <Icon name="lock" size={13} />

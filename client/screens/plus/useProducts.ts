@@ -24,7 +24,7 @@ export function useProducts(): ProductsQuery {
       runRequest({
         name: "getProducts",
         timeoutMessage: "The store is taking a while to send its prices.",
-        async execute() {
+        async callStore() {
           setProducts(await billing.getProducts());
           return null;
         },

@@ -34,7 +34,7 @@ export function usePurchaseActions(): PurchaseActions {
       name: "purchase",
       timeoutMessage:
         "The store is taking a while. If the purchase goes through, Plus unlocks by itself.",
-      async execute() {
+      async callStore() {
         const result = await runExternalActivity(() => billing.purchase(productId));
         if (result.outcome === "purchased") await saveStatus(result.status);
         return result.outcome === "pending" ? PENDING_NOTICE : null;
@@ -46,7 +46,7 @@ export function usePurchaseActions(): PurchaseActions {
     return runRequest({
       name: "restore",
       timeoutMessage: "The store is taking a while. If it finds your Plus, it unlocks by itself.",
-      async execute() {
+      async callStore() {
         const status = await runExternalActivity(() => billing.restore());
         await saveStatus(status);
         return status.active

@@ -14,7 +14,7 @@ interface RequestState<Name> {
 interface StoreRequest<Name> {
   name: Name;
   timeoutMessage: string;
-  execute: () => Promise<StoreNotice | null>;
+  callStore: () => Promise<StoreNotice | null>;
 }
 
 /** Ends the spinner, not the request. A later response still takes effect. */
@@ -52,7 +52,7 @@ export function useStoreRequest<Name extends string>(): RequestState<Name> & {
       setState({ activeRequestName: request.name, notice: null });
       try {
         if (!(await networkMonitor.isOnline())) throw new BillingError("offline");
-        showResult(await request.execute());
+        showResult(await request.callStore());
       } catch (error) {
         showResult(getErrorNotice(error));
       }

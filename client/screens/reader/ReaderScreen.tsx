@@ -20,13 +20,13 @@ import { useReader } from "./useReader";
 
 function ContentReader({ contentId }: { contentId: string }): ReactElement {
   const reader = useReader(getContent(contentId));
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { content, step, stepIndex } = reader;
 
   async function confirmRestart(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Start again?",
       message: "You’ll go back to the first page, with fresh tries at the questions.",
       confirmLabel: "Go to the first page",

@@ -34,7 +34,7 @@ export interface Reader extends ReaderState {
 export function useReader(source: Content): Reader {
   const { clock } = useServices();
   const locale = useLocale();
-  const commit = useCommit();
+  const commitChanges = useCommit();
   const progressById = useContentProgress();
   const currency = useActiveLists().at(0)?.currency ?? locale.currency;
   const content = useMemo(
@@ -56,7 +56,7 @@ export function useReader(source: Content): Reader {
     const wasCompleted = progress?.completed ?? false;
     const isFinishStep = steps[nextState.stepIndex].type === "finish";
     setState(nextState);
-    const isSaved = await commit([
+    const isSaved = await commitChanges([
       progressSaved({
         contentId: source.id,
         kind,

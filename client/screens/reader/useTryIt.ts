@@ -13,7 +13,7 @@ export function useTryIt(): (action: TryIt["action"]) => Promise<void> {
   const navigation = useNavigation();
   const lists = useActiveLists();
   const pickList = useListPicker();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   function openListAction(action: ListAction, listId: string): void {
     const openers: Record<ListAction, () => void> = {
@@ -34,7 +34,7 @@ export function useTryIt(): (action: TryIt["action"]) => Promise<void> {
   }
 
   async function offerNewList(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "This one needs a list.",
       message: "A list tracks your allowance. Make one, and you’ll come right back here.",
       confirmLabel: "Create a list",

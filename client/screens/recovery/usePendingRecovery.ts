@@ -10,7 +10,7 @@ export type { PendingRecovery };
 interface RecoveryCheck {
   /** Undefined until the first check has finished, and null if the app can open. */
   pendingRecovery: PendingRecovery | null | undefined;
-  checkAgain: () => void;
+  refreshRecovery: () => void;
 }
 
 export function usePendingRecovery(): RecoveryCheck {
@@ -32,5 +32,5 @@ export function usePendingRecovery(): RecoveryCheck {
     };
   }, [context, retryCount]);
 
-  return { pendingRecovery, checkAgain: () => setRetryCount((count) => count + 1) };
+  return { pendingRecovery, refreshRecovery: () => setRetryCount((count) => count + 1) };
 }

@@ -22,14 +22,14 @@ export function useRecoveryActions(
 ): RecoveryActions {
   const context = useBackupContext();
   const today = useToday();
-  const confirm = useConfirm();
-  const authenticate = useAuthenticate();
+  const requestConfirmation = useConfirm();
+  const authenticateUser = useAuthenticate();
   const pickBackup = useBackupPicker();
 
   /** The lock setting is lost with the journal, so only the copy can show that the lock was off. */
   async function verifyOwner(): Promise<boolean> {
     if (recoveryCopy?.lockEnabled === false) return true;
-    const result = await authenticate("Confirm it’s you");
+    const result = await authenticateUser("Confirm it’s you");
     const message = ERROR_MESSAGE_BY_RESULT[result];
     if (message) showToast({ tone: "error", message });
     return result === "success" || result === "unavailable";
@@ -37,7 +37,7 @@ export function useRecoveryActions(
 
   async function restoreCopy(snapshot: Snapshot): Promise<void> {
     if (!(await verifyOwner())) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Use the spare copy?",
       message: `It’s from ${formatCreationDate(snapshot, today)} and holds ${describeJournal(snapshot.journal)}. Anything you added after it was made won’t be there.`,
       confirmLabel: "Restore",
@@ -59,7 +59,7 @@ export function useRecoveryActions(
 
   async function confirmErase(): Promise<void> {
     if (!(await verifyOwner())) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: "Erase it and start again?",
       message: `This erases every list, entry, goal and photo in Tuckjar${recoveryCopy ? ", and the spare copy too" : ""}. It can’t be undone. Backup files you saved aren’t touched.`,
       confirmLabel: "Erase everything",

@@ -17,12 +17,12 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
   const { uses24HourClock } = useLocale();
 
   async function pickTime(): Promise<void> {
-    const selectedDate = await openOverlay<Date>((close) => (
+    const selectedDate = await openOverlay<Date>((closeOverlay) => (
       <DateTimePicker
         title="Remind me at"
         mode="time"
         value={toReferenceDate(time)}
-        onClose={close}
+        onClose={closeOverlay}
       />
     ));
     if (selectedDate) onChange(toIsoTime(selectedDate));

@@ -70,8 +70,8 @@ interface PeriodCardProps {
 
 export function PeriodCard({ label, summary, axis, currency }: PeriodCardProps): ReactElement {
   const { formatBalance } = useMoneyFormat(currency);
-  const range = formatDateRange(summary, useToday());
-  const balance =
+  const rangeText = formatDateRange(summary, useToday());
+  const balanceText =
     summary.status === "notStarted" ? "Not started" : formatBalance(summary.remainingMinor);
 
   return (
@@ -79,13 +79,13 @@ export function PeriodCard({ label, summary, axis, currency }: PeriodCardProps):
       isTinted={label === "After"}
       accessible
       role="img"
-      aria-label={`${label}, ${range}, ${balance}`}
+      aria-label={`${label}, ${rangeText}, ${balanceText}`}
     >
       <HStack wrap gap="xs" justify="space-between" align="baseline">
         <AppText variant="label" color="textSecondary">
-          {label} · {range}
+          {label} · {rangeText}
         </AppText>
-        <AppText variant="subheadline">{balance}</AppText>
+        <AppText variant="subheadline">{balanceText}</AppText>
       </HStack>
       <PeriodStrip period={summary} axis={axis} />
     </Card>

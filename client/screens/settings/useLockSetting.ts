@@ -16,7 +16,7 @@ export function useLockSetting(): LockSetting {
   const { appLifecycle, deviceAuthenticator } = useServices();
   const { lockEnabled } = useSettings();
   const changeSettings = useChangeSettings();
-  const authenticate = useAuthenticate();
+  const authenticateUser = useAuthenticate();
   const [isAvailable, setIsAvailable] = useState(true);
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function useLockSetting(): LockSetting {
   }, [appLifecycle, deviceAuthenticator]);
 
   async function setEnabled(isEnabled: boolean): Promise<void> {
-    const result = await authenticate(isEnabled ? "Turn on app lock" : "Turn off app lock");
+    const result = await authenticateUser(isEnabled ? "Turn on app lock" : "Turn off app lock");
     const errorMessage = ERROR_MESSAGE_BY_RESULT[result];
     if (errorMessage) showToast({ tone: "error", message: errorMessage });
     if (result === "unavailable") setIsAvailable(false);

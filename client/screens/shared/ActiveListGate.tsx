@@ -17,7 +17,7 @@ import { useListActions } from "./useListActions";
 function InactiveListScreen({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { saveUnarchived } = useListActions(list);
+  const { saveUnarchivedList } = useListActions(list);
   const figure = <Mascot size={104} isAsleep />;
 
   return (
@@ -32,7 +32,7 @@ function InactiveListScreen({ list }: { list: MoneyList }): ReactElement {
           }
           message="Bring it back to add or change anything."
         >
-          <Button label="Unarchive" onPress={saveUnarchived} />
+          <Button label="Unarchive" onPress={saveUnarchivedList} />
         </EmptyState>
       ) : (
         <EmptyState

@@ -17,13 +17,14 @@ interface UpgradePanelProps {
 /** Says what a locked feature does, or what is kept once Plus has ended. */
 export function UpgradePanel({ feature, onOpenPaywall }: UpgradePanelProps): ReactElement {
   const { hasEnded } = usePlus();
-  const { headline, description, endedDescription, gradientName, draw } = PLUS_FEATURES[feature];
+  const { headline, description, endedDescription, gradientName, drawFigure } =
+    PLUS_FEATURES[feature];
   const [prefix, accent] = hasEnded ? ["Your Plus ", "has ended"] : headline;
 
   return (
     <EmptyState
       gradientName={gradientName}
-      figure={<Drawing markup={draw()} size={112} />}
+      figure={<Drawing markup={drawFigure()} size={112} />}
       title={
         <>
           {prefix}

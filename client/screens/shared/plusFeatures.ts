@@ -15,7 +15,7 @@ interface PlusFeatureDetails {
   /** Replaces `description` for a former subscriber. */
   endedDescription: string;
   gradientName: GradientName;
-  draw: () => string;
+  drawFigure: () => string;
 }
 
 export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
@@ -28,7 +28,7 @@ export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
     endedDescription:
       "Bill Planner comes back with Plus. Your lists and entries are all still here.",
     gradientName: "orange",
-    draw: drawReceipt,
+    drawFigure: drawReceipt,
   },
   forecast: {
     name: "Forecast",
@@ -38,7 +38,7 @@ export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
       "Forecast looks 7, 30 or 90 days ahead, using your allowance, your bills and what you usually spend.",
     endedDescription: "Forecasts come back with Plus. Your lists and entries are all still here.",
     gradientName: "blue",
-    draw: drawMountainFlag,
+    drawFigure: drawMountainFlag,
   },
   yearInView: {
     name: "Year in View",
@@ -47,7 +47,7 @@ export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
     description: "Year in View lays out twelve months of spending, so the big ones stand out.",
     endedDescription: "Year in View comes back with Plus. Every month is still in your Calendar.",
     gradientName: "green",
-    draw: drawCalendar,
+    drawFigure: drawCalendar,
   },
   moneyStory: {
     name: "Money Story",
@@ -57,7 +57,7 @@ export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
     endedDescription:
       "New Money Stories come back with Plus. The PDFs you saved are yours to keep.",
     gradientName: "pink",
-    draw: drawNotebook,
+    drawFigure: drawNotebook,
   },
   photos: {
     name: "Photos",
@@ -67,6 +67,6 @@ export const PLUS_FEATURES: Record<PlusFeature, PlusFeatureDetails> = {
       "Add up to three photos to a purchase or top-up, and use your own as a list’s cover.",
     endedDescription: "The photos you added are still here. Adding new ones comes back with Plus.",
     gradientName: "yellow",
-    draw: drawCamera,
+    drawFigure: drawCamera,
   },
 };

@@ -15,24 +15,24 @@ import { listSaved } from "@/store/slices/lists";
 interface ListActions {
   confirmArchive: () => Promise<void>;
   confirmDelete: () => Promise<void>;
-  saveUnarchived: () => Promise<void>;
+  saveUnarchivedList: () => Promise<void>;
 }
 
 export function useListActions(list: MoneyList): ListActions {
   const today = useToday();
   const entryCount = useListEntries(list.id).length;
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const finishEditing = useFinishEditing();
-  const { save } = useSave();
+  const { saveChanges } = useSave();
 
   async function confirmArchive(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Archive “${list.name}”?`,
       message:
         "It stops counting allowances and moves to the bottom of Home. Its entries stay, and you can bring it back.",
       confirmLabel: "Archive",
     });
-    if (!isConfirmed || !(await save([listSaved(archiveList(list, today))]))) return;
+    if (!isConfirmed || !(await saveChanges([listSaved(archiveList(list, today))]))) return;
     showToast({ message: "List archived" });
     finishEditing(StackActions.popToTop());
   }
@@ -42,21 +42,21 @@ export function useListActions(list: MoneyList): ListActions {
       entryCount > 0
         ? `Its ${formatCount(entryCount, "entry", "entries")} and any jars and bills go with it. `
         : "";
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete “${list.name}”?`,
       message: `${contents}This can’t be undone.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed || !(await save([listDeleted(list.id)]))) return;
+    if (!isConfirmed || !(await saveChanges([listDeleted(list.id)]))) return;
     showToast({ message: "List deleted" });
     finishEditing(StackActions.popToTop());
   }
 
-  async function saveUnarchived(): Promise<void> {
-    if (await save([listSaved(unarchiveList(list, today))]))
+  async function saveUnarchivedList(): Promise<void> {
+    if (await saveChanges([listSaved(unarchiveList(list, today))]))
       showToast({ message: "It’s back on Home" });
   }
 
-  return { confirmArchive, confirmDelete, saveUnarchived };
+  return { confirmArchive, confirmDelete, saveUnarchivedList };
 }

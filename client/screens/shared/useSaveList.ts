@@ -13,11 +13,11 @@ interface ListSaver {
 
 export function useSaveList(): ListSaver {
   const { pinnedListId } = useSettings();
-  const { save, isSaving } = useSave();
+  const { saveChanges, isSaving } = useSave();
 
   async function saveList(list: MoneyList, isPinned = pinnedListId === list.id): Promise<boolean> {
     const otherPinnedListId = pinnedListId === list.id ? null : pinnedListId;
-    const isSaved = await save([
+    const isSaved = await saveChanges([
       listSaved(list),
       settingsChanged({ pinnedListId: isPinned ? list.id : otherPinnedListId }),
     ]);

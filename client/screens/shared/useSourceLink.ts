@@ -8,10 +8,17 @@ import { copyText } from "./copyText";
 export function useSourceLink(): (url: string) => Promise<void> {
   const { linkOpener, networkMonitor } = useServices();
   const runExternalActivity = useExternalActivity();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function offerCopy(url: string, title: string, message: string): Promise<void> {
-    if (await confirm({ title, message, confirmLabel: "Copy link", cancelLabel: "Not now" })) {
+    if (
+      await requestConfirmation({
+        title,
+        message,
+        confirmLabel: "Copy link",
+        cancelLabel: "Not now",
+      })
+    ) {
       await copyText(url, "Link copied");
     }
   }

@@ -12,9 +12,9 @@ export function useUpgradePrompt(): (feature: PlusFeature) => Promise<void> {
   const { openOverlay } = useOverlay();
 
   return async (feature) => {
-    const isAccepted = await openOverlay<boolean>((close) => (
-      <Sheet title="Tuckjar Plus" onDismiss={() => close(false)}>
-        <UpgradePanel feature={feature} onOpenPaywall={() => close(true)} />
+    const isAccepted = await openOverlay<boolean>((closeOverlay) => (
+      <Sheet title="Tuckjar Plus" onDismiss={() => closeOverlay(false)}>
+        <UpgradePanel feature={feature} onOpenPaywall={() => closeOverlay(true)} />
       </Sheet>
     ));
     if (isAccepted) navigation.navigate("Paywall");

@@ -31,10 +31,10 @@ function buildDotsPath(
 ): string {
   const circle = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
   return weeks
-    .flatMap((week, row) =>
-      week.map((day, column) =>
+    .flatMap((week, rowIndex) =>
+      week.map((day, columnIndex) =>
         day && isIncluded(day)
-          ? `M${(column + 0.5) * CELL_SIZE} ${(row + 0.5) * CELL_SIZE}${circle}`
+          ? `M${(columnIndex + 0.5) * CELL_SIZE} ${(rowIndex + 0.5) * CELL_SIZE}${circle}`
           : "",
       ),
     )

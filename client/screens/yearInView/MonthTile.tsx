@@ -33,15 +33,15 @@ export function MonthTile({ grid, context, onPress }: MonthTileProps): ReactElem
   const isRecorded =
     month >= getMonth(recordedRange.startDate) && month <= getMonth(recordedRange.endDate);
   const isCurrent = month === getMonth(today);
-  const amount = formatAmount(spentMinor, list.currency, locale);
-  const shortAmount =
-    amount.length > MAX_AMOUNT_LENGTH
+  const amountText = formatAmount(spentMinor, list.currency, locale);
+  const shortAmountText =
+    amountText.length > MAX_AMOUNT_LENGTH
       ? formatCompactAmount(spentMinor, list.currency, locale)
-      : amount;
+      : amountText;
 
   return (
     <Touchable
-      aria-label={`${formatMonthName(month)}, ${spentMinor > 0 ? amount : "nothing"} spent`}
+      aria-label={`${formatMonthName(month)}, ${spentMinor > 0 ? amountText : "nothing"} spent`}
       accessibilityHint="Opens this month in Calendar"
       disabled={!isRecorded}
       onPress={onPress}
@@ -64,7 +64,7 @@ export function MonthTile({ grid, context, onPress }: MonthTileProps): ReactElem
           color={spentMinor > 0 ? "textPrimary" : "textSecondary"}
           maxScale={1.6}
         >
-          {isRecorded ? shortAmount : "–"}
+          {isRecorded ? shortAmountText : "–"}
         </AppText>
       </Card>
     </Touchable>

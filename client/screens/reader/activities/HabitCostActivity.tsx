@@ -4,8 +4,8 @@ import { RowGroup } from "@/components/Card";
 import { getHabitCost, WEEKS_PER_YEAR } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
+import { ActivityResultCard } from "./ActivityResultCard";
 import { CoinRow } from "./CoinRow";
-import { ResultCard } from "./ResultCard";
 import { AmountStepperRow, ValueStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
@@ -27,9 +27,9 @@ export function HabitCostActivity({
 
   return (
     <>
-      <ResultCard label="In a year" result={price.errorMessage ? null : result}>
+      <ActivityResultCard label="In a year" result={price.errorMessage ? null : result}>
         <CoinRow count={timesPerWeek} />
-      </ResultCard>
+      </ActivityResultCard>
       <RowGroup>
         <AmountStepperRow label="Each time" field={price} currency={currency} />
         <ValueStepperRow

@@ -5,8 +5,8 @@ import { divideFloor, getFillRatio } from "@/domain/arithmetic";
 import { getHourlyPay } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
+import { ActivityResultCard } from "./ActivityResultCard";
 import { ResultBar } from "./ResultBar";
-import { ResultCard } from "./ResultCard";
 import { AmountStepperRow, ValueStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
@@ -40,9 +40,12 @@ export function HourlyPayActivity({
 
   return (
     <>
-      <ResultCard label={label} result={pay.errorMessage || costs.errorMessage ? null : result}>
+      <ActivityResultCard
+        label={label}
+        result={pay.errorMessage || costs.errorMessage ? null : result}
+      >
         <ResultBar fillRatio={getFillRatio(profitMinor, pay.value)} />
-      </ResultCard>
+      </ActivityResultCard>
       <RowGroup>
         <AmountStepperRow label="Pay" field={pay} currency={currency} />
         <AmountStepperRow label="Costs" field={costs} currency={currency} />

@@ -8,8 +8,8 @@ import { getFillRatio } from "@/domain/arithmetic";
 import type { UnitPriceComparison } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
+import { MISSING_INPUT_MESSAGE } from "./ActivityResultCard";
 import { ResultBar } from "./ResultBar";
-import { MISSING_INPUT_MESSAGE } from "./ResultCard";
 import { usePriceFormat } from "./usePriceFormat";
 
 interface UnitPriceResultProps extends ActivityProps<"unitPrice"> {

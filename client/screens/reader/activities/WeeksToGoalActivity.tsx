@@ -6,8 +6,8 @@ import { groupDigits } from "@/domain/format/moneyFormat";
 import { getWeeksToGoal } from "@/domain/learning/activities";
 
 import type { ActivityProps } from "./activityProps";
+import { ActivityResultCard } from "./ActivityResultCard";
 import { CoinRow } from "./CoinRow";
-import { ResultCard } from "./ResultCard";
 import { AmountStepperRow } from "./StepperRow";
 import { useAmountField } from "./useNumberField";
 import { usePriceFormat } from "./usePriceFormat";
@@ -37,9 +37,9 @@ export function WeeksToGoalActivity({
 
   return (
     <>
-      <ResultCard label="It takes" result={result}>
+      <ActivityResultCard label="It takes" result={result}>
         <CoinRow count={plan?.weekCount ?? 0} />
-      </ResultCard>
+      </ActivityResultCard>
       <RowGroup>
         <AmountStepperRow label="What it costs" field={target} currency={currency} />
         <AmountStepperRow label="Each week" field={weekly} currency={currency} />

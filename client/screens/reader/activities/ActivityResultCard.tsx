@@ -14,7 +14,7 @@ export interface ActivityResult {
   caption: string;
 }
 
-interface ResultCardProps {
+interface ActivityResultCardProps {
   label: string;
   /** Null while a field is invalid. */
   result: ActivityResult | null;
@@ -30,7 +30,11 @@ const EMPTY_RESULT: ActivityResult = {
 };
 
 /** Sits above an activity's fields, where the keyboard does not cover it. */
-export function ResultCard({ label, result, children }: ResultCardProps): ReactElement {
+export function ActivityResultCard({
+  label,
+  result,
+  children,
+}: ActivityResultCardProps): ReactElement {
   const isShortWindow = useIsShortWindow();
   const { figure, caption } = result ?? EMPTY_RESULT;
   useAnnouncement(result && `${label}: ${joinAmountParts(figure)}`);
