@@ -5,19 +5,27 @@ import { listArbitrary, PROPERTY_OPTIONS } from "@test/arbitraries";
 import { buildPurchase, buildTopUp, buildTransfer } from "@test/builders";
 
 import { allocateByPlan } from "./allocations";
-import { splitByWeights, sumValues } from "./arithmetic";
+import { archiveList, unarchiveList } from "./archive";
+import { splitByPercents, splitByWeights, sumValues } from "./arithmetic";
 import { addDays, getLaterDate } from "./dates";
+import { filterEntriesByRange, getSignedAmount } from "./entries";
 import {
   applyJarPlanEdit,
   createJarPlanIdentity,
   DEFAULT_PERCENTS,
   disableJarPlan,
-  enableCarryOver,
   type JarLedger,
 } from "./jarPlans";
-import { getJarBalances, getPlanJars, getVisibleJars } from "./jars";
+import {
+  getCurrentPercents,
+  getJarBalances,
+  getPlanJars,
+  getVisibleJars,
+  type JarBalances,
+} from "./jars";
 import { getListSummary } from "./ledger";
-import { applySettingsEdit } from "./listChanges";
+import { applySettingsEdit, enableCarryOver, getTimingChoice } from "./listChanges";
+import { listPeriodRanges } from "./periods";
 import { entrySchema, type Entry } from "./schemas/entry";
 import { listSchema } from "./schemas/list";
 import { getWalletAdjustment } from "./walletAdjustment";
@@ -110,6 +118,19 @@ const resetDayEdit = fc.nat(27).map((dayIndex): Operation => ({ list, today }) =
   return { list: applySettingsEdit(list, { settings, startDate: list.startDate }, "now", today) };
 });
 
+const settingsEdit = fc
+  .tuple(listArbitrary, fc.nat(5))
+  .map(([settings, optionIndex]): Operation => ({ list, today }) => {
+    const edit = { settings, startDate: list.startDate };
+    const options = getTimingChoice(list, edit, today)?.options ?? ["now"];
+    return { list: applySettingsEdit(list, edit, options[optionIndex % options.length], today) };
+  });
+
+const archiving = fc.nat(40).map((dayCount): Operation => ({ list, today }) => {
+  const unarchiveDate = addDays(today, dayCount);
+  return { list: unarchiveList(archiveList(list, today), unarchiveDate), today: unarchiveDate };
+});
+
 const operationArbitrary = fc.oneof(
   { arbitrary: entryCreation, weight: 4 },
   { arbitrary: planEdit, weight: 2 },
@@ -117,6 +138,8 @@ const operationArbitrary = fc.oneof(
   entryDeletion,
   walletMatch,
   resetDayEdit,
+  settingsEdit,
+  archiving,
   fc.constant<Operation>(({ list, jars, today }) => ({ list: disableJarPlan(list, jars, today) })),
   fc.constant<Operation>(({ list, today }) => ({ list: enableCarryOver(list, today) })),
 );
@@ -131,10 +154,58 @@ const statesArbitrary = fc
   .map(([list, enablePlan, steps]) => {
     let state: State = { list, jars: [], entries: [], today: list.startDate };
     return [[enablePlan, 0] as const, ...steps].map(([applyOperation, dayCount]) => {
-      state = { ...state, ...applyOperation(state), today: addDays(state.today, dayCount) };
+      state = { ...state, ...applyOperation(state) };
+      state.today = addDays(state.today, dayCount);
       return state;
     });
   });
+
+/** The reference for `getJarBalances`: applies the jar rules to every period since the list's start. */
+function computeBalancesByPeriod({ list, jars, entries, today }: State): JarBalances {
+  const createZeroBalances = (): JarBalances => Object.fromEntries(jars.map(({ id }) => [id, 0]));
+  let balances = createZeroBalances();
+  let remainingMinor = 0;
+
+  for (const period of listPeriodRanges(list, { startDate: list.startDate, endDate: today })) {
+    const { allowanceMinor, carryOver } = period.settings;
+    const periodEntries = filterEntriesByRange(entries, period);
+    const historyItem = list.jarPlanHistory.find(({ endDate }) => endDate >= period.endDate);
+    const percents = historyItem ? historyItem.percentByJarId : getCurrentPercents(list, jars);
+
+    if (!carryOver) remainingMinor = 0;
+    remainingMinor += allowanceMinor + sumValues(periodEntries.map(getSignedAmount));
+    if (!carryOver || !percents) balances = createZeroBalances();
+    if (!percents) continue;
+
+    for (const { type, amountMinor, jarId, fromJarId, toJarId, allocations } of periodEntries) {
+      const sign = type === "purchase" ? -1 : 1;
+      if (jarId) balances[jarId] += sign * amountMinor;
+      if (fromJarId) balances[fromJarId] -= amountMinor;
+      if (toJarId) balances[toJarId] += amountMinor;
+      for (const share of allocations ?? []) balances[share.jarId] += sign * share.amountMinor;
+    }
+
+    const shares = splitByPercents(
+      remainingMinor - sumValues(Object.values(balances)),
+      jars.map(({ id }) => percents[id] ?? 0),
+    );
+    for (const [index, { id }] of jars.entries()) balances[id] += shares[index];
+  }
+  return balances;
+}
+
+it("equals the period-by-period reference after any operations", () => {
+  fc.assert(
+    fc.property(statesArbitrary, (states) => {
+      for (const state of states) {
+        const { list, jars, entries, today } = state;
+
+        expect(getJarBalances(list, jars, entries, today)).toEqual(computeBalancesByPeriod(state));
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
 
 it("keeps the sum of the visible jars equal to the remaining amount after any operations", () => {
   fc.assert(

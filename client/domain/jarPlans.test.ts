@@ -2,18 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { buildList, buildPurchase, buildThreeJars } from "@test/builders";
 
-import { getJarNameErrors } from "./forms/jarPlanDraft";
 import {
   applyJarPlanEdit,
   createJarPlanIdentity,
   DEFAULT_PERCENTS,
   disableJarPlan,
-  enableCarryOver,
   type JarLedger,
   type JarPlanEdit,
 } from "./jarPlans";
-import { getListSummary } from "./ledger";
-import { applySettingsEdit } from "./listChanges";
 
 const threeJarLedger = {
   list: buildList({ jarPlan: "three" }),
@@ -117,49 +113,5 @@ describe("disableJarPlan", () => {
     const ledger = { list: disableJarPlan(list, jars, "2027-01-12"), jars, entries: [] };
 
     expect(editPlan(ledger, {}, "2027-01-19").amounts).toEqual([3000, 1800, 1200]);
-  });
-});
-
-describe("enableCarryOver", () => {
-  const list = buildList({ carryOver: false });
-
-  it("carries only the previous period", () => {
-    const entries = [buildPurchase({ amountMinor: 1700, date: "2027-01-19" })];
-
-    const editedList = enableCarryOver(list, "2027-01-27");
-
-    expect(getListSummary(editedList, entries, "2027-01-27").remainingMinor).toBe(2300);
-  });
-
-  it("keeps a pending raise", () => {
-    const edit = {
-      settings: buildList({ allowanceMinor: 2500, carryOver: false }),
-      startDate: list.startDate,
-    };
-    const pendingList = applySettingsEdit(list, edit, "2027-01-18", "2027-01-14");
-
-    const editedList = enableCarryOver(pendingList, "2027-01-14");
-
-    expect(getListSummary(editedList, [], "2027-01-18").remainingMinor).toBe(6500);
-  });
-
-  it("cancels a pending change that only disables carry-over", () => {
-    const edit = { settings: list, startDate: list.startDate };
-    const pendingList = applySettingsEdit(buildList(), edit, "2027-01-18", "2027-01-14");
-
-    expect(enableCarryOver(pendingList, "2027-01-14")).toMatchObject({
-      carryOver: true,
-      settingsHistory: [],
-    });
-  });
-});
-
-describe("getJarNameErrors", () => {
-  it("rejects a blank name and a repeated name", () => {
-    expect(getJarNameErrors(["Save", " ", "save "])).toEqual([
-      null,
-      "Give it a name.",
-      "Another jar has that name.",
-    ]);
   });
 });

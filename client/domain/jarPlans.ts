@@ -2,15 +2,9 @@ import { addDays, type IsoDate } from "./dates";
 import { createEntry } from "./entries";
 import { getCurrentPercents, getJarBalances, type JarBalances } from "./jars";
 import { MAX_AMOUNT_MINOR } from "./limits";
-import {
-  applySettingsEdit,
-  cancelPendingChange,
-  getPendingChange,
-  type SettingsEdit,
-} from "./listChanges";
 import type { Entry } from "./schemas/entry";
 import type { Jar } from "./schemas/jar";
-import type { JarPlan, ListSettings, MoneyList } from "./schemas/list";
+import type { JarPlan, MoneyList } from "./schemas/list";
 
 export type ActiveJarPlan = Exclude<JarPlan, "none">;
 
@@ -153,23 +147,4 @@ export function applyJarPlanEdit(
 /** The jars stay stored, so that History can still name them. */
 export function disableJarPlan(list: MoneyList, jars: readonly Jar[], today: IsoDate): MoneyList {
   return { ...list, jarPlan: "none", jarPlanHistory: getSupersededPlans(list, jars, today) };
-}
-
-/** Enables carry-over from the current period. A pending change is kept, with carry-over enabled. */
-export function enableCarryOver(list: MoneyList, today: IsoDate): MoneyList {
-  const createEdit = (settings: ListSettings): SettingsEdit => ({
-    settings: { ...settings, carryOver: true },
-    startDate: list.startDate,
-  });
-  const pendingChange = getPendingChange(list, today);
-  const currentList = cancelPendingChange(list, today);
-  const editedList = applySettingsEdit(currentList, createEdit(currentList), "now", today);
-  return pendingChange
-    ? applySettingsEdit(
-        editedList,
-        createEdit(pendingChange.settings),
-        pendingChange.startDate,
-        today,
-      )
-    : editedList;
 }

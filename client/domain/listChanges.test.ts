@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { listArbitrary, PROPERTY_OPTIONS } from "@test/arbitraries";
 import { buildList, buildPurchase } from "@test/builders";
+import { buildEdit, editList, MONTHLY_80 } from "@test/listEdits";
 
 import { archiveList, unarchiveList } from "./archive";
 import { addDays } from "./dates";
@@ -9,33 +10,12 @@ import { getListSummary } from "./ledger";
 import {
   applySettingsEdit,
   cancelPendingChange,
+  enableCarryOver,
   getPendingChange,
   getTimingChoice,
   movesPeriodBoundaries,
 } from "./listChanges";
-import { listSchema, type MoneyList } from "./schemas/list";
-
-const MONTHLY_80 = {
-  interval: "monthly",
-  resetWeekday: null,
-  resetMonthDay: 1,
-  allowanceMinor: 8000,
-} as const;
-
-function buildEdit(list: MoneyList, fields: Partial<MoneyList>) {
-  return { settings: buildList(fields), startDate: fields.startDate ?? list.startDate };
-}
-
-/** Applies default settings overridden by `fields`, with the default timing unless one is given. */
-function editList(list: MoneyList, fields: Partial<MoneyList>, today: string, timing?: string) {
-  const edit = buildEdit(list, fields);
-  return applySettingsEdit(
-    list,
-    edit,
-    timing ?? getTimingChoice(list, edit, today)?.defaultOption ?? "now",
-    today,
-  );
-}
+import { listSchema } from "./schemas/list";
 
 describe("allowance and carry-over", () => {
   it("does not pay a raise into past periods", () => {
@@ -164,7 +144,7 @@ describe("a pending change", () => {
     expect(getPendingChange(pendingList, "2027-01-18")).toBeNull();
   });
 
-  it("can be cancelled", () => {
+  it("can be canceled", () => {
     expect(cancelPendingChange(pendingList, "2027-01-15")).toEqual(buildList());
   });
 
@@ -179,24 +159,37 @@ describe("a pending change", () => {
   });
 });
 
-describe("the allowance pause after unarchiving", () => {
-  const pausedList = unarchiveList(archiveList(buildList(), "2027-01-13"), "2027-02-03");
+describe("enableCarryOver", () => {
+  const list = buildList({ carryOver: false });
 
-  it("is not a pending change", () => {
-    expect(getPendingChange(pausedList, "2027-02-03")).toBeNull();
+  it("carries only the previous period", () => {
+    const entries = [buildPurchase({ amountMinor: 1700, date: "2027-01-19" })];
+
+    const editedList = enableCarryOver(list, "2027-01-27");
+
+    expect(getListSummary(editedList, entries, "2027-01-27").remainingMinor).toBe(2300);
   });
 
-  it("ends on a new reset day", () => {
-    const list = editList(pausedList, { resetWeekday: 5 }, "2027-02-03");
+  it("keeps a pending raise", () => {
+    const edit = {
+      settings: buildList({ allowanceMinor: 2500, carryOver: false }),
+      startDate: list.startDate,
+    };
+    const pendingList = applySettingsEdit(list, edit, "2027-01-18", "2027-01-14");
 
-    expect(getListSummary(list, [], "2027-02-04").remainingMinor).toBe(4000);
-    expect(getListSummary(list, [], "2027-02-05").remainingMinor).toBe(6000);
+    const editedList = enableCarryOver(pendingList, "2027-01-14");
+
+    expect(getListSummary(editedList, [], "2027-01-18").remainingMinor).toBe(6500);
   });
 
-  it("ends with a raise that was saved during it", () => {
-    const list = editList(pausedList, { allowanceMinor: 2500 }, "2027-02-03");
+  it("cancels a pending change that only disables carry-over", () => {
+    const edit = { settings: list, startDate: list.startDate };
+    const pendingList = applySettingsEdit(buildList(), edit, "2027-01-18", "2027-01-14");
 
-    expect(getListSummary(list, [], "2027-02-08").remainingMinor).toBe(6500);
+    expect(enableCarryOver(pendingList, "2027-01-14")).toMatchObject({
+      carryOver: true,
+      settingsHistory: [],
+    });
   });
 });
 

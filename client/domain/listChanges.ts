@@ -1,6 +1,6 @@
-import { appendAllowancePause, getAllowanceResumeDate } from "./archive";
-import { addDays, type IsoDate } from "./dates";
-import { areSettingsEqual, isSameInterval, pickSettings } from "./listSettings";
+import { findAllowancePause, pauseAllowance, type AllowancePause } from "./allowancePause";
+import { addDays, getLaterDate, type IsoDate } from "./dates";
+import { areSettingsEqual, isSameInterval, replaceSettingsFrom } from "./listSettings";
 import {
   getNextResetDate,
   getPeriodRange,
@@ -27,32 +27,24 @@ export interface TimingChoice {
 const MIN_DATE_OPTION_COUNT = 2;
 const MAX_DATE_OPTION_COUNT = 5;
 
+function getEditableRange(list: MoneyList, today: IsoDate): SettingsRange {
+  return findAllowancePause(list, today)?.resumedRange ?? getSettingsRange(list, today);
+}
+
 /** Returns the settings in force on `today`. During an allowance pause, returns those that resume. */
 export function getEditableSettings(list: MoneyList, today: IsoDate): ListSettings {
-  return getAllowanceResumeDate(list, today) ? list : getSettingsRange(list, today).settings;
+  return getEditableRange(list, today).settings;
 }
 
 /** Returns the settings that take effect after `today`. The end of an allowance pause is not a change. */
 export function getPendingChange(list: MoneyList, today: IsoDate): SettingsRange | null {
-  if (getAllowanceResumeDate(list, today)) return null;
-  return (
-    getSettingsRanges(list)
-      .slice(1)
-      .findLast((range) => range.startDate > today) ?? null
-  );
-}
-
-/** Makes the range that contains `today` open-ended, with the editable settings. */
-function extendCurrentRange(list: MoneyList, today: IsoDate): MoneyList {
-  return {
-    ...list,
-    ...pickSettings(getEditableSettings(list, today)),
-    settingsHistory: list.settingsHistory.filter((item) => item.endDate < today),
-  };
+  const { endDate } = getEditableRange(list, today);
+  return getSettingsRanges(list).findLast(({ startDate }) => startDate > endDate) ?? null;
 }
 
 export function cancelPendingChange(list: MoneyList, today: IsoDate): MoneyList {
-  return getPendingChange(list, today) ? extendCurrentRange(list, today) : list;
+  const { settings, startDate } = getEditableRange(list, today);
+  return replaceSettingsFrom(list, settings, startDate);
 }
 
 export function changesSettings(list: MoneyList, edit: SettingsEdit, today: IsoDate): boolean {
@@ -64,7 +56,7 @@ export function changesSettings(list: MoneyList, edit: SettingsEdit, today: IsoD
 
 /** Applies the part of `edit` that recomputes the current range: the start date and the reset day. */
 function applyBoundaryChange(list: MoneyList, edit: SettingsEdit, today: IsoDate): MoneyList {
-  const currentList = { ...extendCurrentRange(list, today), startDate: edit.startDate };
+  const currentList = { ...cancelPendingChange(list, today), startDate: edit.startDate };
   if (!isSameInterval(currentList, edit.settings)) return currentList;
   return {
     ...currentList,
@@ -119,8 +111,9 @@ export function getTimingChoice(
   edit: SettingsEdit,
   today: IsoDate,
 ): TimingChoice | null {
+  if (findAllowancePause(list, today)) return null;
+
   const movedList = applyBoundaryChange(list, edit, today);
-  if (getAllowanceResumeDate(list, today)) return null;
   if (today < movedList.startDate || areSettingsEqual(movedList, edit.settings)) return null;
 
   const nextResetDate = getNextResetDate(getPeriodRange(movedList, today));
@@ -133,6 +126,24 @@ export function getTimingChoice(
     : choice;
 }
 
+/** Applies `settings` from the current period of `pause`, which stays without an allowance. */
+function editPausedList(
+  list: MoneyList,
+  settings: ListSettings,
+  { startDate: pauseStartDate, resumedRange }: AllowancePause,
+  today: IsoDate,
+): MoneyList {
+  // `today` can precede the pause once the user has traveled west.
+  const date = getLaterDate(today, pauseStartDate);
+  const { startDate } = getPeriodRange(list, date);
+  const { options, defaultOption } = getScheduleStartChoice(settings, resumedRange.startDate, date);
+  const resumeDate = isSameInterval(settings, resumedRange.settings) ? defaultOption : options[0];
+  return pauseAllowance(replaceSettingsFrom(list, settings, startDate), {
+    startDate,
+    endDate: addDays(resumeDate, -1),
+  });
+}
+
 /** Applies `edit` without changing past allowances. A change of settings discards a pending change. */
 export function applySettingsEdit(
   list: MoneyList,
@@ -142,13 +153,26 @@ export function applySettingsEdit(
 ): MoneyList {
   if (!changesSettings(list, edit, today)) return list;
 
-  const movedList = applyBoundaryChange(list, edit, today);
-  const editedList = { ...movedList, ...pickSettings(edit.settings) };
-  if (getAllowanceResumeDate(list, today)) return appendAllowancePause(editedList, today);
-  if (areSettingsEqual(movedList, edit.settings)) return movedList;
-  if (timing === "now" && isInFirstPeriodOfRange(movedList, today)) return editedList;
+  const pause = findAllowancePause(list, today);
+  if (pause) return editPausedList(list, edit.settings, pause, today);
 
-  const effectiveDate = timing === "now" ? getPeriodRange(movedList, today).startDate : timing;
-  const supersededItem = { ...pickSettings(movedList), endDate: addDays(effectiveDate, -1) };
-  return { ...editedList, settingsHistory: [...movedList.settingsHistory, supersededItem] };
+  const movedList = applyBoundaryChange(list, edit, today);
+  if (areSettingsEqual(movedList, edit.settings)) return movedList;
+
+  const startDate = timing === "now" ? getPeriodRange(movedList, today).startDate : timing;
+  return replaceSettingsFrom(movedList, edit.settings, startDate);
+}
+
+/** Enables carry-over from the current period. A pending change is kept, with carry-over enabled. */
+export function enableCarryOver(list: MoneyList, today: IsoDate): MoneyList {
+  const currentList = cancelPendingChange(list, today);
+  const edit = { settings: { ...currentList, carryOver: true }, startDate: list.startDate };
+  const editedList = applySettingsEdit(currentList, edit, "now", today);
+
+  const pendingChange = getPendingChange(list, today);
+  if (!pendingChange) return editedList;
+  const pendingSettings = { ...pendingChange.settings, carryOver: true };
+  return areSettingsEqual(editedList, pendingSettings)
+    ? editedList
+    : replaceSettingsFrom(editedList, pendingSettings, pendingChange.startDate);
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/Notice";
 import { useToday } from "@/context/TodayContext";
-import { getAllowanceResumeDate } from "@/domain/archive";
+import { getAllowanceResumeDate } from "@/domain/allowancePause";
 import { formatMediumDate } from "@/domain/format/dateFormat";
 import type { MoneyList } from "@/domain/schemas/list";
 

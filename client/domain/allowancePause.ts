@@ -1,0 +1,54 @@
+import { addDays, type DateRange, type IsoDate } from "./dates";
+import { areSettingsEqual, getHistoryBefore, pickSettings } from "./listSettings";
+import { getSettingsRange, getSettingsRanges, type SettingsRange } from "./periods";
+import type { ListSettings, MoneyList } from "./schemas/list";
+
+// A pause is a `settingsHistory` item that equals the settings after it, but has no allowance.
+
+export interface AllowancePause {
+  startDate: IsoDate;
+  resumedRange: SettingsRange;
+}
+
+function removeAllowance(settings: ListSettings): ListSettings {
+  return {
+    ...pickSettings(settings),
+    allowanceMinor: 0,
+    splitEssentialsMinor: 0,
+    splitFunMinor: 0,
+    splitLaterMinor: 0,
+  };
+}
+
+/** Returns `list` without allowances from `startDate` to `endDate`. Later ranges keep their dates. */
+export function pauseAllowance(list: MoneyList, { startDate, endDate }: DateRange): MoneyList {
+  const { settings } = getSettingsRange(list, addDays(endDate, 1));
+  const pauseItems = settings.allowanceMinor > 0 ? [{ ...removeAllowance(settings), endDate }] : [];
+  return {
+    ...list,
+    settingsHistory: [
+      ...getHistoryBefore(list, startDate),
+      ...pauseItems,
+      ...list.settingsHistory.filter((item) => item.endDate > endDate),
+    ],
+  };
+}
+
+/** Returns the pause that has not ended by `today`, or null. */
+export function findAllowancePause(list: MoneyList, today: IsoDate): AllowancePause | null {
+  const ranges = getSettingsRanges(list);
+  // The first range is excluded, because a list can be created with an allowance of 0.
+  for (let index = ranges.length - 2; index > 0 && ranges[index].endDate >= today; index--) {
+    const { startDate, settings } = ranges[index];
+    const resumedRange = ranges[index + 1];
+    if (areSettingsEqual(settings, removeAllowance(resumedRange.settings))) {
+      return { startDate, resumedRange };
+    }
+  }
+  return null;
+}
+
+/** Returns the first day after the current pause, or null without one. */
+export function getAllowanceResumeDate(list: MoneyList, today: IsoDate): IsoDate | null {
+  return findAllowancePause(list, today)?.resumedRange.startDate ?? null;
+}
