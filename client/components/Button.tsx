@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { BORDER_WIDTH, BUTTON_HEIGHT, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { ColorToken } from "@/constants/theme";
@@ -7,6 +7,7 @@ import { useTheme } from "@/context/ThemeContext";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
 import { SpringPressable } from "./SpringPressable";
 
 interface ButtonColors {
@@ -69,7 +70,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={theme[content]} aria-hidden />}
+      {isBusy && <Spinner color={content} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={content} />}
       <AppText
         variant={size === "small" ? "captionStrong" : "bodyStrong"}

@@ -51,7 +51,22 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** One row of a card in a virtualized list, where rows cannot share a parent. */
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactElement {
+  return (
+    <Card isPadded={false} style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
+      {children}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, borderWidth: BORDER_WIDTH, overflow: "hidden" },
   padded: { padding: SPACING.lg, gap: SPACING.md },
+  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

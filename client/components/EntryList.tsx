@@ -8,7 +8,7 @@ import { useToday } from "@/context/TodayContext";
 import { formatRelativeDate } from "@/domain/format/dateFormat";
 import type { Entry } from "@/domain/schemas/entry";
 
-import { Card } from "./Card";
+import { CardSegment } from "./Card";
 import { SectionLabel } from "./SectionLabel";
 
 interface EntryListProps {
@@ -46,12 +46,9 @@ export function EntryList({
             {formatRelativeDate(entry.date, today)}
           </SectionLabel>
         )}
-        <Card
-          isPadded={false}
-          style={[!isFirstOfDay && styles.joinedAbove, !isLastOfDay && styles.joinedBelow]}
-        >
+        <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
           {renderRow(entry)}
-        </Card>
+        </CardSegment>
       </View>
     );
   }
@@ -78,7 +75,5 @@ export function EntryList({
 
 const styles = StyleSheet.create({
   dayLabel: { marginTop: SPACING.xl, marginBottom: SPACING.md },
-  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   emptyState: { marginTop: SPACING.lg },
 });

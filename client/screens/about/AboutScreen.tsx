@@ -7,7 +7,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Mascot } from "@/components/Mascot";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { SectionLabel } from "@/components/SectionLabel";
+import { Section } from "@/components/Section";
 import { HStack, VStack } from "@/components/Stack";
 
 import { ABOUT_SECTIONS } from "./aboutSections";
@@ -28,14 +28,13 @@ export function AboutScreen(): ReactElement {
         </HStack>
       </Card>
       {ABOUT_SECTIONS.map(({ title, rows }) => (
-        <VStack key={title} gap="sm">
-          <SectionLabel>{title}</SectionLabel>
+        <Section key={title} title={title}>
           <RowGroup>
             {rows.map((row) => (
               <Row key={row.label} {...row} />
             ))}
           </RowGroup>
-        </VStack>
+        </Section>
       ))}
     </Screen>
   );

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Accent, Headline } from "@/components/Headline";
-import { MissingRecordState } from "@/components/MissingRecordState";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useToday } from "@/context/TodayContext";
@@ -14,6 +13,7 @@ import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { BasicFields, ListField, ScheduleFields } from "./BillFields";
 import { useBillForm } from "./useBillForm";
+import { MissingRecordScreen } from "../shared/MissingRecordScreen";
 import { PlusGate } from "../shared/PlusGate";
 
 function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
@@ -47,22 +47,11 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
   );
 }
 
-export function BillEditorScreen({
-  navigation,
-  route,
-}: RootStackScreenProps<"BillEditor">): ReactElement {
+export function BillEditorScreen({ route }: RootStackScreenProps<"BillEditor">): ReactElement {
   const bill = useBills().bills.find(({ id }) => id === route.params?.billId);
 
   if (route.params && !bill) {
-    return (
-      <Screen title="Edit bill" kind="editor">
-        <MissingRecordState
-          recordName="bill"
-          buttonLabel="Go back"
-          onPress={() => navigation.goBack()}
-        />
-      </Screen>
-    );
+    return <MissingRecordScreen title="Edit bill" kind="editor" recordName="bill" />;
   }
   return <BillEditor bill={bill} />;
 }

@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from "react";
 
-import { AmountInput } from "@/components/AmountInput";
+import { AmountField } from "@/components/AmountField";
 import { RowGroup } from "@/components/Card";
 import { CurrencySelect } from "@/components/CurrencySelect";
-import { Field, TextField } from "@/components/Field";
+import { TextField } from "@/components/Field";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -39,18 +39,15 @@ export function BasicFields({ form }: { form: BillForm }): ReactElement {
         onChangeText={(name) => updateDraft({ name })}
         errorMessage={isSubmitted || draft.name !== "" ? errors.name : null}
       />
-      <Field
+      <AmountField
         label="Amount"
+        currency={draft.currency}
+        value={draft.amountText}
+        onChangeText={(amountText) => updateDraft({ amountText })}
         errorMessage={isSubmitted || draft.amountText !== "" ? errors.amount : null}
       >
-        <AmountInput
-          aria-label="Amount"
-          currency={draft.currency}
-          value={draft.amountText}
-          onChangeText={(amountText) => updateDraft({ amountText })}
-        />
         {!list && <CurrencySelect value={draft.currency} onChange={setCurrency} />}
-      </Field>
+      </AmountField>
     </RowGroup>
   );
 }

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
-import { SectionLabel } from "@/components/SectionLabel";
-import { HStack, VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
+import { HStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
 import type { BillPlan } from "@/domain/billPlan";
@@ -61,14 +61,13 @@ interface BillGroupProps {
 function BillGroup({ title, occurrences, isInactive }: BillGroupProps): ReactElement | null {
   if (occurrences.length === 0) return null;
   return (
-    <VStack gap="sm">
-      <SectionLabel>{title}</SectionLabel>
+    <Section title={title}>
       <RowGroup>
         {occurrences.map((occurrence) => (
           <MenuBillRow key={occurrence.bill.id} occurrence={occurrence} isInactive={isInactive} />
         ))}
       </RowGroup>
-    </VStack>
+    </Section>
   );
 }
 
@@ -80,12 +79,11 @@ export function BillSections({
   return (
     <>
       {dueSoon.length > 0 && (
-        <VStack gap="sm">
-          <SectionLabel>Due next</SectionLabel>
+        <Section title="Due next">
           {dueSoon.map((occurrence) => (
             <DueBillCard key={occurrence.bill.id} occurrence={occurrence} />
           ))}
-        </VStack>
+        </Section>
       )}
       <BillGroup title="Coming up" occurrences={dueLater} />
       <BillGroup title="Paused" occurrences={inactive} isInactive />

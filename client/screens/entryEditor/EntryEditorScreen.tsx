@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Keypad } from "@/components/Keypad";
-import { MissingRecordState } from "@/components/MissingRecordState";
 import { Screen } from "@/components/Screen";
 import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { getKindLabel } from "@/domain/format/entryText";
@@ -22,6 +20,7 @@ import { RecentPurchaseChips } from "./RecentPurchaseChips";
 import { TransferJars } from "./TransferJars";
 import { useEntryForm } from "./useEntryForm";
 import { ActiveListGate } from "../shared/ActiveListGate";
+import { MissingRecordScreen } from "../shared/MissingRecordScreen";
 
 interface EntryEditorProps {
   list: MoneyList;
@@ -82,7 +81,6 @@ function EntryLoader({
   entryId,
   preset,
 }: { list: MoneyList } & RootStackParamList["EntryEditor"]): ReactElement {
-  const navigation = useNavigation();
   const entries = useListEntries(list.id);
   // Read once, so that the form stays mounted while a deletion is committed or rolled back.
   const [savedEntry] = useState(() =>
@@ -90,15 +88,7 @@ function EntryLoader({
   );
 
   if (entryId && !savedEntry) {
-    return (
-      <Screen title={list.name} kind="editor">
-        <MissingRecordState
-          recordName="entry"
-          buttonLabel="Go back"
-          onPress={() => navigation.goBack()}
-        />
-      </Screen>
-    );
+    return <MissingRecordScreen title={list.name} kind="editor" recordName="entry" />;
   }
   return <EntryEditor list={list} savedEntry={savedEntry} preset={preset} />;
 }

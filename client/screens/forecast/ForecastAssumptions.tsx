@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { RowGroup } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
-import { SectionLabel } from "@/components/SectionLabel";
-import { VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
 import { useToday } from "@/context/TodayContext";
 import type { IsoDate } from "@/domain/dates";
 import { MIN_SAMPLE_DAY_COUNT } from "@/domain/forecast";
@@ -37,8 +36,7 @@ export function ForecastAssumptions(props: ForecastProps): ReactElement {
   const { formatAmount, formatBalance } = useMoneyFormat(list.currency);
 
   return (
-    <VStack gap="sm">
-      <SectionLabel>What this assumes</SectionLabel>
+    <Section title="What this assumes">
       <RowGroup>
         <Row label="Right now" value={formatBalance(forecast.startingMinor)} />
         <Row
@@ -79,6 +77,6 @@ export function ForecastAssumptions(props: ForecastProps): ReactElement {
         />
       )}
       <Notice tone="info" message="It’s an estimate. Top-ups and surprises aren’t in it." />
-    </VStack>
+    </Section>
   );
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 
 import { RowGroup } from "@/components/Card";
 import { Row } from "@/components/Row";
-import { SectionLabel } from "@/components/SectionLabel";
-import { VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
 import { useToday } from "@/context/TodayContext";
 import { sumOccurrences, type BillOccurrence } from "@/domain/bills";
 import { formatDueDate } from "@/domain/format/billText";
@@ -34,8 +33,7 @@ export function UnlinkedBills({ occurrences }: OccurrencesProps): ReactElement |
 
   if (billIds.length === 0) return null;
   return (
-    <VStack gap="sm">
-      <SectionLabel>Not counted · bills with no list</SectionLabel>
+    <Section title="Not counted · bills with no list">
       <RowGroup>
         {billIds.map((billId) => (
           <BillTotalRow
@@ -44,6 +42,6 @@ export function UnlinkedBills({ occurrences }: OccurrencesProps): ReactElement |
           />
         ))}
       </RowGroup>
-    </VStack>
+    </Section>
   );
 }

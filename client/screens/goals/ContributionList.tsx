@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AmountRow } from "@/components/AmountRow";
-import { Card } from "@/components/Card";
+import { CardSegment } from "@/components/Card";
 import { IconBadge } from "@/components/Icon";
 import { MascotRemark } from "@/components/MascotRemark";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
@@ -63,15 +63,9 @@ export function ContributionList({
       data={contributions}
       keyExtractor={(contribution) => contribution.id}
       renderItem={({ item, index }) => (
-        <Card
-          isPadded={false}
-          style={[
-            index > 0 && styles.joinedAbove,
-            index < contributions.length - 1 && styles.joinedBelow,
-          ]}
-        >
+        <CardSegment isFirst={index === 0} isLast={index === contributions.length - 1}>
           <ContributionRow contribution={item} currency={currency} />
-        </Card>
+        </CardSegment>
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
@@ -85,6 +79,4 @@ export function ContributionList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   header: { paddingBottom: SPACING.md },
-  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from "react";
 
-import { AmountInput } from "@/components/AmountInput";
+import { AmountField } from "@/components/AmountField";
 import { RowGroup } from "@/components/Card";
 import { CoverPicker } from "@/components/CoverPicker";
 import { CurrencySelect } from "@/components/CurrencySelect";
-import { Field, TextField } from "@/components/Field";
+import { TextField } from "@/components/Field";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
@@ -36,22 +36,19 @@ export function GoalFields({ form }: { form: GoalForm }): ReactElement {
           onChangeText={(name) => updateDraft({ name })}
           errorMessage={isSubmitted || draft.name !== "" ? errors.name : null}
         />
-        <Field
+        <AmountField
           label="Target"
+          currency={draft.currency}
+          value={draft.targetText}
+          onChangeText={(targetText) => updateDraft({ targetText })}
           errorMessage={isSubmitted || draft.targetText !== "" ? errors.target : null}
         >
-          <AmountInput
-            aria-label="Target"
-            currency={draft.currency}
-            value={draft.targetText}
-            onChangeText={(targetText) => updateDraft({ targetText })}
-          />
           <CurrencySelect
             value={draft.currency}
             onChange={setCurrency}
             fixedMessage={isCurrencyFixed ? FIXED_CURRENCY_MESSAGE : undefined}
           />
-        </Field>
+        </AmountField>
       </RowGroup>
     </>
   );

@@ -110,3 +110,12 @@ it("explains a deleted list", async () => {
 
   expectText("This list is gone.");
 });
+
+it("opens Home from a deleted list that is above another tab", async () => {
+  const app = await renderApp({ journal: {}, route: ["Tabs", { screen: "Calendar" }] });
+  await app.navigate("ListDetail", { listId: LIST_ID });
+
+  await press("Back to Home");
+
+  expect(app.getRouteName()).toBe("Home");
+});

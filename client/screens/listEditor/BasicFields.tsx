@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from "react";
 
-import { AmountInput } from "@/components/AmountInput";
+import { AmountField } from "@/components/AmountField";
 import { RowGroup } from "@/components/Card";
 import { CurrencySelect } from "@/components/CurrencySelect";
-import { Field, TextField } from "@/components/Field";
+import { TextField } from "@/components/Field";
 
 import type { ListForm } from "./useListForm";
 import { ListCoverPicker } from "../photos/ListCoverPicker";
@@ -31,22 +31,19 @@ export function BasicFields({ form }: { form: ListForm }): ReactElement {
           onChangeText={(name) => updateDraft({ name })}
           errorMessage={errors.name}
         />
-        <Field
+        <AmountField
           label="Allowance"
+          currency={draft.currency}
+          value={draft.allowanceText}
+          onChangeText={(allowanceText) => updateDraft({ allowanceText })}
           errorMessage={isSubmitted || draft.allowanceText !== "" ? errors.allowance : null}
         >
-          <AmountInput
-            aria-label="Allowance"
-            currency={draft.currency}
-            value={draft.allowanceText}
-            onChangeText={(allowanceText) => updateDraft({ allowanceText })}
-          />
           <CurrencySelect
             value={draft.currency}
             onChange={setCurrency}
             fixedMessage={isCurrencyFixed ? FIXED_CURRENCY_MESSAGE : undefined}
           />
-        </Field>
+        </AmountField>
       </RowGroup>
     </>
   );

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { Spinner } from "@/components/Spinner";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { SCRIM_COLOR } from "@/constants/theme";
-import { useTheme } from "@/context/ThemeContext";
 
 interface ImportProgressProps {
   result: Promise<unknown>;
@@ -16,7 +16,6 @@ interface ImportProgressProps {
 const PROGRESS_MESSAGE = "Adding your photo…";
 
 export function ImportProgress({ result, onDone }: ImportProgressProps): ReactElement {
-  const theme = useTheme();
   useAnnouncement(PROGRESS_MESSAGE);
 
   useEffect(() => void result.then(onDone), [result, onDone]);
@@ -24,7 +23,7 @@ export function ImportProgress({ result, onDone }: ImportProgressProps): ReactEl
   return (
     <Animated.View entering={FadeIn.duration(160)} style={styles.scrim}>
       <Card>
-        <ActivityIndicator color={theme.accent} aria-hidden />
+        <Spinner />
         <AppText variant="bodyStrong" role="status">
           {PROGRESS_MESSAGE}
         </AppText>

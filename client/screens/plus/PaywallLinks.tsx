@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Spinner } from "@/components/Spinner";
 import { HStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { useTheme } from "@/context/ThemeContext";
 
 interface TextLinkProps {
   label: string;
@@ -15,11 +15,9 @@ interface TextLinkProps {
 }
 
 function TextLink({ label, isBusy, onPress }: TextLinkProps): ReactElement {
-  const theme = useTheme();
-
   return (
     <Touchable aria-busy={isBusy} onPress={onPress} style={styles.link}>
-      {isBusy && <ActivityIndicator color={theme.textSecondary} aria-hidden />}
+      {isBusy && <Spinner color="textSecondary" />}
       <AppText variant="caption" color="textSecondary" maxScale={1.4} style={styles.label}>
         {label}
       </AppText>

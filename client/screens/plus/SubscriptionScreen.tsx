@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
 
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
@@ -9,9 +8,9 @@ import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
+import { Spinner } from "@/components/Spinner";
 import { showToast } from "@/components/Toast";
 import { useServices } from "@/context/ServicesContext";
-import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
 import { toIsoDate, type IsoDate } from "@/domain/dates";
 import { formatShortDate } from "@/domain/format/dateFormat";
@@ -46,7 +45,6 @@ function getStatusText({ isActive, hasEnded, expiresAt }: PlusState, today: IsoD
 
 export function SubscriptionScreen(): ReactElement {
   const navigation = useNavigation();
-  const theme = useTheme();
   const { billing, linkOpener } = useServices();
   const plus = usePlus();
   const { prefix, accent, remark } = getStatusText(plus, useToday());
@@ -90,7 +88,7 @@ export function SubscriptionScreen(): ReactElement {
           icon="refresh-cw"
           label="Restore purchase"
           description="For a new phone or a reinstall"
-          trailing={activeRequestName && <ActivityIndicator color={theme.accent} aria-hidden />}
+          trailing={activeRequestName && <Spinner />}
           onPress={restorePurchase}
         />
       </RowGroup>

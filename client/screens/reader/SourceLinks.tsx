@@ -4,8 +4,7 @@ import { AppText } from "@/components/AppText";
 import { RowGroup } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
-import { SectionLabel } from "@/components/SectionLabel";
-import { VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
 import { SOURCE_TITLES } from "@/content/catalog";
 
 import { useSourceLink } from "../shared/useSourceLink";
@@ -14,8 +13,7 @@ export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement
   const openSourceLink = useSourceLink();
 
   return (
-    <VStack gap="sm">
-      <SectionLabel>Sources</SectionLabel>
+    <Section title="Sources">
       <RowGroup>
         {urls.map((url) => (
           <Row
@@ -31,6 +29,6 @@ export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement
         This lesson is in our own words, informed by public resources from the US Consumer Financial
         Protection Bureau. Tuckjar isn’t affiliated with or endorsed by the Bureau.
       </AppText>
-    </VStack>
+    </Section>
   );
 }

@@ -5,15 +5,14 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { GradientTile } from "@/components/GradientTile";
 import { Mascot } from "@/components/Mascot";
-import { SectionLabel } from "@/components/SectionLabel";
+import { Section } from "@/components/Section";
 import { HStack, VStack } from "@/components/Stack";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { REMINDER_CONTENT } from "@/domain/reminders";
 
 export function ReminderPreview(): ReactElement {
   return (
-    <VStack gap="sm">
-      <SectionLabel>What you’ll see</SectionLabel>
+    <Section title="What you’ll see">
       <GradientTile gradientName="purple" style={styles.backdrop}>
         <Card style={styles.notification}>
           <HStack gap="md">
@@ -32,7 +31,7 @@ export function ReminderPreview(): ReactElement {
       <AppText variant="caption" color="textSecondary">
         A reminder never shows your amounts. Tap one to add an entry.
       </AppText>
-    </VStack>
+    </Section>
   );
 }
 

@@ -4,8 +4,7 @@ import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { SectionLabel } from "@/components/SectionLabel";
-import { VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
 import { ToggleRow } from "@/components/ToggleRow";
 import { WeekdayPicker } from "@/components/WeekdayPicker";
 import { useLocale } from "@/context/DeviceSettingsContext";
@@ -44,13 +43,12 @@ export function RemindersScreen(): ReactElement {
       </RowGroup>
       {reminders.isPermissionDenied && <PermissionCard />}
       {isEnabled && (
-        <VStack gap="sm">
-          <SectionLabel>{formatReminderDays(days, firstWeekday)}</SectionLabel>
+        <Section title={formatReminderDays(days, firstWeekday)}>
           <WeekdayPicker role="checkbox" selectedWeekdays={days} onPress={reminders.toggleDay} />
           {reminders.isDayRequired && (
             <Notice tone="warning" message="Keep at least one day, or turn reminders off." />
           )}
-        </VStack>
+        </Section>
       )}
       <ReminderPreview />
     </Screen>

@@ -4,7 +4,7 @@ import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { SectionLabel } from "@/components/SectionLabel";
+import { Section } from "@/components/Section";
 import { VStack } from "@/components/Stack";
 import { ToggleRow } from "@/components/ToggleRow";
 import { useLocale } from "@/context/DeviceSettingsContext";
@@ -51,10 +51,9 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<"Settings">)
         <Row icon="grid" label="Widgets" onPress={() => navigation.navigate("WidgetHelp")} />
         {lists.length > 1 && <FirstListRow lists={lists} />}
       </RowGroup>
-      <VStack gap="sm">
-        <SectionLabel>Saved on this phone</SectionLabel>
+      <Section title="Saved on this phone">
         <BackupRows />
-      </VStack>
+      </Section>
       <RowGroup>
         <PlusRow />
         <Row icon="info" label="About" onPress={() => navigation.navigate("About")} />

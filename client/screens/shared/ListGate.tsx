@@ -1,10 +1,9 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { MissingRecordState } from "@/components/MissingRecordState";
-import { Screen } from "@/components/Screen";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useList } from "@/hooks/useLists";
+
+import { MissingRecordScreen } from "./MissingRecordScreen";
 
 export interface ListGateProps {
   listId: string;
@@ -13,17 +12,8 @@ export interface ListGateProps {
 
 /** Renders `children` with the list, or an explanation if it was deleted while the screen was open. */
 export function ListGate({ listId, children }: ListGateProps): ReactElement {
-  const navigation = useNavigation();
   const list = useList(listId);
 
   if (list) return children(list);
-  return (
-    <Screen title="List removed">
-      <MissingRecordState
-        recordName="list"
-        buttonLabel="Back to Home"
-        onPress={() => navigation.dispatch(StackActions.popToTop())}
-      />
-    </Screen>
-  );
+  return <MissingRecordScreen title="List removed" recordName="list" returnTabName="Home" />;
 }

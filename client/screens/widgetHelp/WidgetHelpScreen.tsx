@@ -6,8 +6,8 @@ import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { SectionLabel } from "@/components/SectionLabel";
-import { HStack, VStack } from "@/components/Stack";
+import { Section } from "@/components/Section";
+import { HStack } from "@/components/Stack";
 import { SPACING } from "@/constants/layout";
 import { useServices } from "@/context/ServicesContext";
 
@@ -35,16 +35,14 @@ export function WidgetHelpScreen(): ReactElement {
         See what’s left <Accent>at a glance</Accent>.
       </Headline>
       <WidgetSample />
-      <VStack gap="sm">
-        <SectionLabel>Add a widget</SectionLabel>
+      <Section title="Add a widget">
         <RowGroup>
           {steps.map((text, index) => (
             <StepRow key={text} stepNumber={index + 1} text={text} />
           ))}
         </RowGroup>
-      </VStack>
-      <VStack gap="sm">
-        <SectionLabel>Good to know</SectionLabel>
+      </Section>
+      <Section title="Good to know">
         <RowGroup>
           <Row icon="repeat" label="Switch its list" description={changeList} />
           <Row icon="plus-circle" label="Add entries faster" description={addEntries} />
@@ -59,7 +57,7 @@ export function WidgetHelpScreen(): ReactElement {
             description="Anyone who sees your home screen sees your widgets. With app lock on, they say “Locked” and show no amounts."
           />
         </RowGroup>
-      </VStack>
+      </Section>
     </Screen>
   );
 }
