@@ -79,6 +79,15 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   );
 }
 
+/** Returns a function that shows a dialog with only an OK button, and resolves once it closes. */
+export function useAlert(): (options: Pick<ConfirmOptions, "title" | "message">) => Promise<void> {
+  const requestConfirmation = useConfirm();
+
+  return async (options) => {
+    await requestConfirmation({ ...options, confirmLabel: "OK", cancelLabel: null });
+  };
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "center", paddingHorizontal: SCREEN_MARGIN },
   dialog: {

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import type { MoneyList } from "@/domain/schemas/list";
 import { selectActiveLists, selectArchivedLists, selectList } from "@/store/selectors";
 
@@ -10,6 +12,13 @@ export function useActiveLists(): MoneyList[] {
 
 export function useArchivedLists(): MoneyList[] {
   return useAppSelector(selectArchivedLists);
+}
+
+/** Returns the active lists in Home order, then the archived lists. */
+export function useAllLists(): MoneyList[] {
+  const activeLists = useActiveLists();
+  const archivedLists = useArchivedLists();
+  return useMemo(() => [...activeLists, ...archivedLists], [activeLists, archivedLists]);
 }
 
 export function useList(listId: string | undefined): MoneyList | undefined {

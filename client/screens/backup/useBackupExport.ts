@@ -1,4 +1,4 @@
-import { useConfirm } from "@/components/ConfirmDialog";
+import { useAlert, useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useToday } from "@/context/TodayContext";
 import { BACKUP_LIMIT_TEXT, BackupError } from "@/domain/backup/backupError";
@@ -14,15 +14,14 @@ export function useBackupExport(): () => Promise<void> {
   const context = useBackupContext();
   const today = useToday();
   const requestConfirmation = useConfirm();
+  const showAlert = useAlert();
   const changeSettings = useChangeSettings();
   const runExternalActivity = useExternalActivity();
 
   async function explainRefusal(reason: string): Promise<null> {
-    await requestConfirmation({
+    await showAlert({
       title: "The backup wasn’t made.",
       message: `${reason} You can still export each list as CSV.`,
-      confirmLabel: "OK",
-      cancelLabel: null,
     });
     return null;
   }

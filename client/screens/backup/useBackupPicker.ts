@@ -1,4 +1,4 @@
-import { useConfirm } from "@/components/ConfirmDialog";
+import { useAlert, useConfirm } from "@/components/ConfirmDialog";
 import { useServices } from "@/context/ServicesContext";
 import { useToday } from "@/context/TodayContext";
 import { BackupError } from "@/domain/backup/backupError";
@@ -18,6 +18,7 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
   const { fileStore } = useServices();
   const today = useToday();
   const requestConfirmation = useConfirm();
+  const showAlert = useAlert();
   const runExternalActivity = useExternalActivity();
 
   function confirmRestore(backup: Backup, currentJournal?: Journal): Promise<boolean> {
@@ -45,11 +46,9 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
       return (await confirmRestore(backup, currentJournal)) ? backup : null;
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
-      await requestConfirmation({
+      await showAlert({
         title: "That file won’t work.",
         message: `${error.userMessage}\n\nNothing on this phone was changed.`,
-        confirmLabel: "OK",
-        cancelLabel: null,
       });
       return null;
     }

@@ -5,18 +5,18 @@ import { buildCsv } from "@/domain/csv";
 import { buildFileName } from "@/domain/fileNames";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useExternalActivity } from "@/hooks/useExternalActivity";
-import { useActiveLists, useArchivedLists } from "@/hooks/useLists";
+import { useAllLists } from "@/hooks/useLists";
 import { selectList, selectListEntries, selectListJars } from "@/store/selectors";
 
-import { useListPicker } from "../shared/useListPicker";
+import { useTargetListPicker } from "../shared/useListPicker";
 
 /** Returns a function that asks for a list and opens the share sheet with its CSV file. */
 export function useCsvExport(): () => Promise<void> {
   const store = useAppStore();
   const { fileStore } = useServices();
   const today = useToday();
-  const lists = [...useActiveLists(), ...useArchivedLists()];
-  const pickList = useListPicker();
+  const lists = useAllLists();
+  const pickTargetList = useTargetListPicker();
   const runExternalActivity = useExternalActivity();
 
   return async () => {
@@ -24,7 +24,7 @@ export function useCsvExport(): () => Promise<void> {
       showToast({ tone: "info", message: "There’s no list to export yet. Create one on Home." });
       return;
     }
-    const listId = lists.length === 1 ? lists[0].id : await pickList(lists);
+    const listId = await pickTargetList(lists);
     const state = store.getState();
     const list = selectList(state, listId ?? undefined);
     if (!list) return;

@@ -13,7 +13,7 @@ import { formatLongDate, formatShortDate } from "@/domain/format/dateFormat";
 import { canAddEntry } from "@/domain/reports/calendar";
 
 import type { CalendarState } from "./useCalendar";
-import { useListPicker } from "../shared/useListPicker";
+import { useTargetListPicker } from "../shared/useListPicker";
 
 function getEmptyMessage(
   { displayedLists, selectedDate, resetDates }: CalendarState,
@@ -38,13 +38,13 @@ function getEmptyMessage(
 export function DayHeader({ calendar }: { calendar: CalendarState }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const pickList = useListPicker();
+  const pickTargetList = useTargetListPicker();
   const { displayedLists, selectedDate, selectedEntries } = calendar;
   const writableLists = displayedLists.filter((list) => canAddEntry(list, selectedDate, today));
   const dayName = formatLongDate(selectedDate, today);
 
   async function addEntry(): Promise<void> {
-    const listId = writableLists.length === 1 ? writableLists[0].id : await pickList(writableLists);
+    const listId = await pickTargetList(writableLists);
     if (listId) navigation.navigate("EntryEditor", { listId, preset: { date: selectedDate } });
   }
 

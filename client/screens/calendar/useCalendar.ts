@@ -21,7 +21,7 @@ import {
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import { groupSpending } from "@/domain/spending";
-import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useEntriesByList } from "@/hooks/useListEntries";
 import type { TabParamList } from "@/navigation/routes";
 
 import type { ListSelection } from "../shared/useListSelection";
@@ -47,7 +47,7 @@ export function useCalendar(
 ): CalendarState {
   const today = useToday();
   const { firstWeekday } = useLocale();
-  const entriesByList = useFocusedSelector((state) => state.entries);
+  const entriesByList = useEntriesByList();
   const [pickedDate, selectDate] = useState<IsoDate | null>(null);
 
   const displayedLists = useMemo(() => {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
@@ -9,6 +9,7 @@ import { getKindLabel } from "@/domain/format/entryText";
 import type { EntryPreset } from "@/domain/forms/entryDraft";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useAmountTextUpdater } from "@/hooks/useAmountTextUpdater";
 import { useListEntries } from "@/hooks/useListEntries";
 import type { RootStackParamList, RootStackScreenProps } from "@/navigation/routes";
 
@@ -33,11 +34,7 @@ function EntryEditor({ list, savedEntry, preset }: EntryEditorProps): ReactEleme
   const { draft, updateDraft, baseEntry, isNew } = form;
   const isShortWindow = useIsShortWindow();
   const hasAmount = draft.type !== "note";
-  const updateAmountText = useCallback(
-    (updateText: (text: string) => string) =>
-      updateDraft(({ amountText }) => ({ amountText: updateText(amountText) })),
-    [updateDraft],
-  );
+  const updateAmountText = useAmountTextUpdater(updateDraft);
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
@@ -6,6 +6,7 @@ import { Keypad } from "@/components/Keypad";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import type { Goal } from "@/domain/schemas/goal";
+import { useAmountTextUpdater } from "@/hooks/useAmountTextUpdater";
 import type { RootStackParamList, RootStackScreenProps } from "@/navigation/routes";
 
 import { ContributionFields } from "./ContributionFields";
@@ -29,11 +30,7 @@ function ContributionEditor({
   const [savedContribution] = useState(() => contributions.find(({ id }) => id === contributionId));
   const form = useContributionForm(goal, savedContribution, type);
   const { draft, updateDraft } = form;
-  const updateAmountText = useCallback(
-    (updateText: (text: string) => string) =>
-      updateDraft(({ amountText }) => ({ amountText: updateText(amountText) })),
-    [updateDraft],
-  );
+  const updateAmountText = useAmountTextUpdater(updateDraft);
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { StackActions } from "@react-navigation/native";
 import { useMemo } from "react";
 
-import { useConfirm } from "@/components/ConfirmDialog";
+import { useAlert, useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
@@ -48,6 +48,7 @@ export function useContributionForm(
   const identity = useRecordIdentity();
   const { saveChanges, isSaving } = useSave();
   const requestConfirmation = useConfirm();
+  const showAlert = useAlert();
   const finishEditing = useFinishEditing();
 
   const { id } = savedContribution ?? identity;
@@ -89,11 +90,9 @@ export function useContributionForm(
   async function confirmDelete(): Promise<void> {
     const deletionError = getDeletionError(context);
     if (deletionError) {
-      await requestConfirmation({
+      await showAlert({
         title: "That would go below zero",
         message: deletionError,
-        confirmLabel: "OK",
-        cancelLabel: null,
       });
       return;
     }

@@ -15,8 +15,8 @@ import {
 } from "@/domain/forms/goalDraft";
 import { getGoalProgress } from "@/domain/goals";
 import type { Goal } from "@/domain/schemas/goal";
+import { useDefaultCurrency } from "@/hooks/useDefaultCurrency";
 import { useDraft, type UpdateDraft } from "@/hooks/useDraft";
-import { useActiveLists } from "@/hooks/useLists";
 import { useRecordIdentity } from "@/hooks/useRecordIdentity";
 import { useSave } from "@/hooks/useSave";
 import { useDiscardGuard, useFinishEditing } from "@/navigation/editorNavigation";
@@ -41,7 +41,7 @@ export interface GoalForm {
 export function useGoalForm(savedGoal: Goal | undefined): GoalForm {
   const today = useToday();
   const locale = useLocale();
-  const defaultCurrency = useActiveLists().at(0)?.currency ?? locale.currency;
+  const defaultCurrency = useDefaultCurrency();
   const identity = useRecordIdentity();
   const { saveChanges, isSaving } = useSave();
   const requestConfirmation = useConfirm();

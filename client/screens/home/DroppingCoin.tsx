@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useEntriesByList } from "@/hooks/useListEntries";
 import { Drawing } from "@/illustrations/Drawing";
 import { drawCoin } from "@/illustrations/drawings/primitives";
 
@@ -27,7 +27,7 @@ export function DroppingCoin({
   mascotSize: number;
   isFocused: boolean;
 }): ReactElement {
-  const entries = useAppSelector((state) => state.entries);
+  const entries = useEntriesByList();
   const lastShownEntries = useRef(entries);
   const progress = useSharedValue(1);
   const coinStyle = useAnimatedStyle(() => ({

@@ -1,4 +1,4 @@
-import { useCallback, useContext, useRef, useState, type ReactElement } from "react";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
@@ -9,9 +9,9 @@ import { Notice } from "@/components/Notice";
 import { SpringPressable } from "@/components/SpringPressable";
 import { HStack, VStack } from "@/components/Stack";
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
-import { IsLockedContext } from "@/context/LockContext";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsLocked } from "@/hooks/useIsLocked";
 import type { CameraHandle, CameraPreviewProps } from "@/services/camera";
 
 import { PhotoOverlay } from "./PhotoOverlay";
@@ -93,7 +93,7 @@ export function CameraOverlay({
   onClose: (imageUri: string | null) => void;
 }): ReactElement {
   // The lock hides overlays without unmounting them, which would leave the camera running.
-  const isLocked = useContext(IsLockedContext);
+  const isLocked = useIsLocked();
 
   return (
     <PhotoOverlay title="Camera" onDismiss={() => onClose(null)}>

@@ -8,7 +8,7 @@ import { useLocale } from "@/context/DeviceSettingsContext";
 import { useServices } from "@/context/ServicesContext";
 import type { ContentProgress } from "@/domain/schemas/progress";
 import { useContentProgress } from "@/hooks/useContentProgress";
-import { useActiveLists } from "@/hooks/useLists";
+import { useDefaultCurrency } from "@/hooks/useDefaultCurrency";
 import { useCommit } from "@/hooks/useSave";
 import { progressSaved } from "@/store/slices/progress";
 
@@ -36,7 +36,7 @@ export function useReader(source: Content): Reader {
   const locale = useLocale();
   const commitChanges = useCommit();
   const progressById = useContentProgress();
-  const currency = useActiveLists().at(0)?.currency ?? locale.currency;
+  const currency = useDefaultCurrency();
   const content = useMemo(
     () => localizeContent(source, currency, locale),
     [source, currency, locale],

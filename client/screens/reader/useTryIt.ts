@@ -4,7 +4,7 @@ import { useConfirm } from "@/components/ConfirmDialog";
 import type { TryIt } from "@/content/schema";
 import { useActiveLists } from "@/hooks/useLists";
 
-import { useListPicker } from "../shared/useListPicker";
+import { useTargetListPicker } from "../shared/useListPicker";
 
 type ListAction = Exclude<TryIt["action"], "createGoal">;
 
@@ -12,7 +12,7 @@ type ListAction = Exclude<TryIt["action"], "createGoal">;
 export function useTryIt(): (action: TryIt["action"]) => Promise<void> {
   const navigation = useNavigation();
   const lists = useActiveLists();
-  const pickList = useListPicker();
+  const pickTargetList = useTargetListPicker();
   const requestConfirmation = useConfirm();
 
   function openListAction(action: ListAction, listId: string): void {
@@ -49,7 +49,7 @@ export function useTryIt(): (action: TryIt["action"]) => Promise<void> {
     } else if (lists.length === 0) {
       await offerNewList();
     } else {
-      const listId = lists.length === 1 ? lists[0].id : await pickList(lists);
+      const listId = await pickTargetList(lists);
       if (listId !== null) openListAction(action, listId);
     }
   };

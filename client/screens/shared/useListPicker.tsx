@@ -21,3 +21,9 @@ export function useListPicker(): (
   return (lists, selectedListId) =>
     pickOption({ title: "Which list?", options: lists.map(toListOption), value: selectedListId });
 }
+
+/** `useListPicker` for the list that an action applies to. A single list is chosen without asking. */
+export function useTargetListPicker(): (lists: readonly MoneyList[]) => Promise<string | null> {
+  const pickList = useListPicker();
+  return async (lists) => (lists.length === 1 ? lists[0].id : pickList(lists));
+}

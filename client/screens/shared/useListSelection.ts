@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import type { MoneyList } from "@/domain/schemas/list";
-import { useActiveLists, useArchivedLists } from "@/hooks/useLists";
+import { useAllLists } from "@/hooks/useLists";
 
 export interface ListSelection {
   /** The active lists in Home order, then the archived lists. */
@@ -11,12 +11,10 @@ export interface ListSelection {
 
 /** Selects the list with `listId`, or the first list if there is no such list. Null without lists. */
 export function useListSelection(listId: string | undefined): ListSelection | null {
-  const activeLists = useActiveLists();
-  const archivedLists = useArchivedLists();
+  const lists = useAllLists();
 
   return useMemo(() => {
-    const lists = [...activeLists, ...archivedLists];
     if (lists.length === 0) return null;
     return { lists, selectedList: lists.find(({ id }) => id === listId) ?? lists[0] };
-  }, [activeLists, archivedLists, listId]);
+  }, [lists, listId]);
 }

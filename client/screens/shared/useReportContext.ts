@@ -4,11 +4,10 @@ import { useLocale } from "@/context/DeviceSettingsContext";
 import { useToday } from "@/context/TodayContext";
 import type { ReportContext } from "@/domain/reports/reportRange";
 import type { MoneyList } from "@/domain/schemas/list";
-import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { selectListEntries } from "@/store/selectors";
+import { useListEntries } from "@/hooks/useListEntries";
 
 export function useReportContext(list: MoneyList): ReportContext {
-  const entries = useFocusedSelector((state) => selectListEntries(state, list.id));
+  const entries = useListEntries(list.id);
   const today = useToday();
   const locale = useLocale();
   return useMemo(() => ({ list, entries, today, locale }), [list, entries, today, locale]);
