@@ -2,7 +2,15 @@ import fc from "fast-check";
 
 import { PROPERTY_OPTIONS } from "@test/arbitraries";
 
-import { splitAllowance, splitByPercents, splitByWeights, sumValues } from "./arithmetic";
+import {
+  divideCeil,
+  divideFloor,
+  divideRound,
+  splitAllowance,
+  splitByPercents,
+  splitByWeights,
+  sumValues,
+} from "./arithmetic";
 import { MAX_AMOUNT_MINOR } from "./limits";
 
 const amountArbitrary = fc.integer({ min: 0, max: MAX_AMOUNT_MINOR });
@@ -13,6 +21,21 @@ const percentsArbitrary = fc
     Math.abs(first - second),
     100 - Math.max(first, second),
   ]);
+
+it.each([
+  [8, 4, { floor: 2, round: 2, ceil: 2 }],
+  [9, 4, { floor: 2, round: 2, ceil: 3 }],
+  [10, 4, { floor: 2, round: 3, ceil: 3 }],
+  [7, 3, { floor: 2, round: 2, ceil: 3 }],
+  [8, 3, { floor: 2, round: 3, ceil: 3 }],
+  [-100, 3, { floor: -34, round: -33, ceil: -33 }],
+])("divides %i by %i as %j", (dividend, divisor, expected) => {
+  expect({
+    floor: divideFloor(dividend, divisor),
+    round: divideRound(dividend, divisor),
+    ceil: divideCeil(dividend, divisor),
+  }).toEqual(expected);
+});
 
 describe("splitByPercents", () => {
   it("gives the remainder to the last share above 0%", () => {

@@ -8,6 +8,16 @@ export function divideFloor(dividend: number, divisor: number): number {
   return (dividend - remainder) / divisor;
 }
 
+/** Integer division toward positive infinity. `divisor` must be positive. */
+export function divideCeil(dividend: number, divisor: number): number {
+  return divideFloor(dividend + divisor - 1, divisor);
+}
+
+/** Integer division to the nearest integer, with halves rounded up. `divisor` must be positive. */
+export function divideRound(dividend: number, divisor: number): number {
+  return divideFloor(dividend + divideFloor(divisor, 2), divisor);
+}
+
 /** Returns `value / total` clamped to 0..1, for drawing only. Returns 0 if `total` is not positive. */
 export function getFillRatio(value: number, total: number): number {
   return total > 0 ? Math.min(Math.max(value / total, 0), 1) : 0;

@@ -19,3 +19,7 @@ export function getCurrency(code: string): Currency {
   if (!currency) throw new Error(`code must be an ISO 4217 currency code, received ${code}`);
   return currency;
 }
+
+export function getMinorUnitsPerMajor(currency: string): number {
+  return 10 ** getCurrency(currency).fractionDigits;
+}

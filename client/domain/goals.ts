@@ -1,4 +1,4 @@
-import { divideFloor, getFillRatio, sumValues } from "./arithmetic";
+import { divideCeil, divideFloor, getFillRatio, sumValues } from "./arithmetic";
 import { DAYS_PER_WEEK, getDayOffset, type IsoDate } from "./dates";
 import type { Goal, GoalContribution } from "./schemas/goal";
 
@@ -53,7 +53,7 @@ export function getGoalProgress(goal: Goal, savedMinor: number, today: IsoDate):
 /** Returns the weekly amount that saves `remainingMinor` by `deadline`, rounded up and at most that. */
 export function getWeeklyAmount(remainingMinor: number, deadline: IsoDate, today: IsoDate): number {
   const dayCount = Math.max(getDayOffset(today, deadline), DAYS_PER_WEEK);
-  return divideFloor(remainingMinor * DAYS_PER_WEEK + dayCount - 1, dayCount);
+  return divideCeil(remainingMinor * DAYS_PER_WEEK, dayCount);
 }
 
 /** Returns one goal's contributions, newest first. Within a day, the last one stored comes first. */
@@ -63,6 +63,6 @@ export function listGoalContributions(
 ): GoalContribution[] {
   return contributions
     .filter((contribution) => contribution.goalId === goalId)
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
+    .sort((first, second) => getDayOffset(second.date, first.date))
     .reverse();
 }

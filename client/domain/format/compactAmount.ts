@@ -1,4 +1,5 @@
-import { getCurrency } from "../currencies";
+import { divideRound } from "../arithmetic";
+import { getMinorUnitsPerMajor } from "../currencies";
 import type { Locale } from "../locale";
 import { getAmountParts, joinAmountParts, type AmountParts } from "./moneyFormat";
 
@@ -11,10 +12,6 @@ const MAGNITUDES = [
   { symbol: "T", factor: 1e12 },
 ];
 
-export function getMinorUnitsPerMajor(currency: string): number {
-  return 10 ** getCurrency(currency).fractionDigits;
-}
-
 /** Replaces digits longer than `MAX_DIGITS_LENGTH` with a rounded form, such as "265k" or "1.2M". */
 function abbreviateParts(
   parts: AmountParts,
@@ -25,12 +22,17 @@ function abbreviateParts(
   if (parts.whole.length + parts.fraction.length <= MAX_DIGITS_LENGTH) return parts;
 
   // Rounding precedes the choice of magnitude, so that 999,999 becomes "1M" instead of "1000k".
-  const amountMajor = Math.abs(amountMinor) / getMinorUnitsPerMajor(currency);
-  const roundedMajor = Number(amountMajor.toPrecision(3));
+  const absoluteMinor = Math.abs(amountMinor);
+  const minorPerMajor = getMinorUnitsPerMajor(currency);
   const { symbol, factor } =
-    MAGNITUDES.findLast((magnitude) => magnitude.factor <= roundedMajor) ?? MAGNITUDES[0];
-  const value = amountMajor / factor;
-  const digits = String(Number(value.toFixed(value < 100 ? 1 : 0)));
+    MAGNITUDES.find(
+      (magnitude) => divideRound(absoluteMinor, magnitude.factor * minorPerMajor) < 1000,
+    ) ?? MAGNITUDES[MAGNITUDES.length - 1];
+  const unitMinor = factor * minorPerMajor;
+  const tenthCount = divideRound(absoluteMinor * 10, unitMinor);
+  const digits = String(
+    tenthCount < 1000 ? tenthCount / 10 : divideRound(absoluteMinor, unitMinor),
+  );
   return { ...parts, whole: digits.replace(".", decimalSeparator) + symbol, fraction: "" };
 }
 

@@ -1,3 +1,4 @@
+import { divideRound } from "../arithmetic";
 import { formatDate, formatDateRange, formatLongDate, formatShortDate } from "./dateFormat";
 import { countDays, type IsoDate } from "../dates";
 import { formatAmount, groupDigits } from "./moneyFormat";
@@ -59,7 +60,7 @@ export function getReportHeadline(
 /** Returns "52%". Only an empty share reads "0%", and only the whole reads "100%". */
 export function formatShare(shareMinor: number, totalMinor: number): string {
   if (shareMinor === 0) return "0%";
-  const percent = Math.round((shareMinor / totalMinor) * 100);
+  const percent = divideRound(shareMinor * 100, totalMinor);
   if (percent === 0) return "under 1%";
   return percent === 100 && shareMinor < totalMinor ? "over 99%" : `${percent}%`;
 }

@@ -1,4 +1,4 @@
-import { divideFloor } from "../arithmetic";
+import { divideCeil, divideRound } from "../arithmetic";
 import { parseWholeNumber } from "../forms/fieldValidation";
 
 export const WEEKS_PER_YEAR = 52;
@@ -14,7 +14,7 @@ export interface Rate {
 
 function getRate(totalMinor: number, divisor: number): Rate {
   return {
-    amountMinor: divideFloor(2 * totalMinor + divisor, 2 * divisor),
+    amountMinor: divideRound(totalMinor, divisor),
     isRounded: totalMinor % divisor !== 0,
   };
 }
@@ -32,7 +32,7 @@ export function getWeeksToGoal(
   targetMinor: number,
   weeklyMinor: number,
 ): { weekCount: number; surplusMinor: number } {
-  const weekCount = divideFloor(targetMinor + weeklyMinor - 1, weeklyMinor);
+  const weekCount = divideCeil(targetMinor, weeklyMinor);
   return { weekCount, surplusMinor: weekCount * weeklyMinor - targetMinor };
 }
 

@@ -1,6 +1,7 @@
 /** The scales and coordinates of a line chart, shared by the screens and the PDF. */
 
-import { formatCompactAmount, getMinorUnitsPerMajor } from "../format/compactAmount";
+import { getMinorUnitsPerMajor } from "../currencies";
+import { formatCompactAmount } from "../format/compactAmount";
 import type { Locale } from "../locale";
 
 export interface ChartPoint {

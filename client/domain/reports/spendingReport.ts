@@ -1,4 +1,4 @@
-import { sumValues } from "../arithmetic";
+import { divideRound, sumValues } from "../arithmetic";
 import { countDays, type DateRange } from "../dates";
 import { filterEntriesByRange } from "../entries";
 import { PART_LABELS } from "../parts";
@@ -82,7 +82,7 @@ export function getSpendingReport(range: DateRange, context: ReportContext): Spe
     entries,
     spentMinor,
     purchaseCount: purchases.length,
-    dailyAverageMinor: Math.round(spentMinor / dayCount),
+    dailyAverageMinor: divideRound(spentMinor, dayCount),
     noSpendDayCount: dayCount - spentMinorByDate.size,
     largestPurchase: purchases.reduce<Entry | null>(
       (largest, entry) => (largest && largest.amountMinor > entry.amountMinor ? largest : entry),
