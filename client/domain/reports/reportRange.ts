@@ -84,7 +84,7 @@ export function describeDuration(range: DateRange, today: IsoDate): string {
   if (dayCount === 1) return `on ${formatShortDate(range.startDate, today)}`;
   return dayCount % DAYS_PER_WEEK === 0
     ? `in ${formatCount(dayCount / DAYS_PER_WEEK, "week")}`
-    : `in ${dayCount} days`;
+    : `in ${formatCount(dayCount, "day")}`;
 }
 
 /** Like `describeDuration`, but a range that reaches today reads "this week" or "since 21 Dec". */
