@@ -22,23 +22,23 @@ import type { WidgetPublisher } from "./widgetPublisher";
 /** Every capability that differs between a phone, a browser and a test. An entry point supplies it. */
 export interface Services {
   appLifecycle: AppLifecycle;
-  clock: Clock;
-  deviceSettings: DeviceSettings;
-  /** Returns a random UUID. */
-  generateId: () => string;
-  linkOpener: LinkOpener;
-  networkMonitor: NetworkMonitor;
   billing: Billing;
   camera: Camera;
-  fileStore: FileStore;
-  photoStore: PhotoStore;
+  clock: Clock;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   deviceAuthenticator: DeviceAuthenticator;
+  deviceSettings: DeviceSettings;
+  fileStore: FileStore;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  incomingLinks: IncomingLinks;
+  linkOpener: LinkOpener;
   nativeAppearance: NativeAppearance;
+  networkMonitor: NetworkMonitor;
+  pdfRenderer: PdfRenderer;
+  photoStore: PhotoStore;
   reminderScheduler: ReminderScheduler;
   screenPrivacy: ScreenPrivacy;
-  pdfRenderer: PdfRenderer;
-  incomingLinks: IncomingLinks;
-  widgetPublisher: WidgetPublisher;
   storage: KeyValueStorage;
-  DateTimePicker: ComponentType<DateTimePickerProps>;
+  widgetPublisher: WidgetPublisher;
 }

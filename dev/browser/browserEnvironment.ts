@@ -22,11 +22,11 @@ export function createBrowserEnvironment(): DevEnvironment {
     fakes,
     services: {
       ...fakes,
-      linkOpener: { ...deviceLinkOpener, openSystemSettings: fakes.linkOpener.openSystemSettings },
-      fileStore: createBrowserFileStore(options),
-      photoStore: createBrowserPhotoStore(options),
-      pdfRenderer: createBrowserPdfRenderer(fakes.pdfRenderer),
       DateTimePicker: BrowserDateTimePicker,
+      fileStore: createBrowserFileStore(options),
+      linkOpener: { ...deviceLinkOpener, openSystemSettings: fakes.linkOpener.openSystemSettings },
+      pdfRenderer: createBrowserPdfRenderer(fakes.pdfRenderer),
+      photoStore: createBrowserPhotoStore(options),
     },
   };
 }

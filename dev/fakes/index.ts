@@ -23,14 +23,14 @@ import { createFakeWidgetPublisher, type FakeWidgetPublisher } from "./widgetPub
 export interface FakeServices extends Services {
   appLifecycle: FakeAppLifecycle;
   clock: FakeClock;
-  linkOpener: FakeLinkOpener;
-  fileStore: FakeFileStore;
   deviceAuthenticator: FakeDeviceAuthenticator;
+  fileStore: FakeFileStore;
+  incomingLinks: FakeIncomingLinks;
+  linkOpener: FakeLinkOpener;
   nativeAppearance: FakeNativeAppearance;
+  pdfRenderer: FakePdfRenderer;
   reminderScheduler: FakeReminderScheduler;
   screenPrivacy: FakeScreenPrivacy;
-  pdfRenderer: FakePdfRenderer;
-  incomingLinks: FakeIncomingLinks;
   widgetPublisher: FakeWidgetPublisher;
 }
 
@@ -41,23 +41,23 @@ export function createFakeServices(
 ): FakeServices {
   return {
     appLifecycle: createFakeAppLifecycle(options),
-    clock: createFakeClock(options),
-    deviceSettings: createFakeDeviceSettings(options),
-    generateId,
-    linkOpener: createFakeLinkOpener(),
-    networkMonitor: createFakeNetworkMonitor(options),
     billing: createFakeBilling(options),
     camera: createFakeCamera(options),
-    fileStore: createFakeFileStore(options),
-    photoStore: createFakePhotoStore(options, generateId),
+    clock: createFakeClock(options),
+    DateTimePicker: FakeDateTimePicker,
     deviceAuthenticator: createFakeDeviceAuthenticator(options),
+    deviceSettings: createFakeDeviceSettings(options),
+    fileStore: createFakeFileStore(options),
+    generateId,
+    incomingLinks: createFakeIncomingLinks(),
+    linkOpener: createFakeLinkOpener(),
     nativeAppearance: createFakeNativeAppearance(),
+    networkMonitor: createFakeNetworkMonitor(options),
+    pdfRenderer: createFakePdfRenderer(options),
+    photoStore: createFakePhotoStore(options, generateId),
     reminderScheduler: createFakeReminderScheduler(options),
     screenPrivacy: createFakeScreenPrivacy(),
-    pdfRenderer: createFakePdfRenderer(options),
-    incomingLinks: createFakeIncomingLinks(),
-    widgetPublisher: createFakeWidgetPublisher(options),
     storage: addStorageFaults(storage, options),
-    DateTimePicker: FakeDateTimePicker,
+    widgetPublisher: createFakeWidgetPublisher(options),
   };
 }
