@@ -4,6 +4,7 @@
  */
 import * as z from "zod";
 
+import { percentSchema } from "@/domain/schemas/fields";
 import { ILLUSTRATION_NAMES } from "@/illustrations/catalog";
 import { GRADIENT_NAMES } from "@/illustrations/palette";
 
@@ -11,7 +12,6 @@ import { TOPICS } from "./topics";
 
 const slugSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
 const illustrationSchema = z.enum(ILLUSTRATION_NAMES);
-const percentSchema = z.int().min(0).max(100);
 
 /** An amount without a currency: 250 equals the money token `{2.50}`. */
 const hundredthsSchema = z.int().min(0);

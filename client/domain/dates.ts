@@ -29,7 +29,7 @@ export function getYear(date: IsoDate | IsoMonth): number {
 }
 
 /** Returns 1 to 12. */
-export function getMonthNumber(date: IsoDate | IsoMonth): number {
+function getMonthNumber(date: IsoDate | IsoMonth): number {
   return Number(date.slice(5, 7));
 }
 

@@ -10,7 +10,7 @@ export const PART_LABELS: Record<Part, string> = {
   later: "Later",
 };
 
-export interface PartBalance {
+interface PartBalance {
   part: Part;
   /** The split amount plus the period's top-ups for the part. */
   availableMinor: number;

@@ -39,7 +39,7 @@ export const COVER_NAMES = [
   "phone",
 ] as const;
 
-export type CoverName = (typeof COVER_NAMES)[number];
+type CoverName = (typeof COVER_NAMES)[number];
 
 interface Cover {
   /** Accessibility label. */
@@ -68,7 +68,11 @@ const COVERS: Record<CoverName, Cover> = {
   phone: { label: "Phone", gradientName: "pink", draw: drawPhone },
 };
 
-/** Returns the cover named `coverRef`, or the first cover if `coverRef` is unknown. */
+/** Returns `coverRef`, or the first cover's name if `coverRef` is unknown. */
+export function resolveCoverName(coverRef: string): CoverName {
+  return COVER_NAMES.find((name) => name === coverRef) ?? COVER_NAMES[0];
+}
+
 export function getCover(coverRef: string): Cover {
-  return COVERS[COVER_NAMES.find((name) => name === coverRef) ?? COVER_NAMES[0]];
+  return COVERS[resolveCoverName(coverRef)];
 }

@@ -1,4 +1,4 @@
-export type BillingPeriod = "yearly" | "monthly";
+type BillingPeriod = "yearly" | "monthly";
 
 export interface BillingProduct {
   id: string;

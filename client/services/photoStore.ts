@@ -2,7 +2,7 @@
 export const MAX_PHOTO_DIMENSION = 1280;
 export const JPEG_QUALITY = 0.7;
 
-export interface StoredPhoto {
+interface StoredPhoto {
   photoRef: string;
   byteCount: number;
 }

@@ -1,5 +1,5 @@
 import type { MoneyList } from "@/domain/schemas/list";
-import { COVER_NAMES, getCover } from "@/illustrations/covers";
+import { COVER_NAMES, getCover, resolveCoverName } from "@/illustrations/covers";
 import { drawMascot } from "@/illustrations/drawings/mascot";
 import { buildTileSvg } from "@/illustrations/svgDocument";
 
@@ -14,8 +14,7 @@ export const WIDGET_IMAGE_NAMES = [...COVER_NAMES, ...MASCOT_OPTIONS_BY_IMAGE_NA
 
 /** A photo cover shows the mascot, so that no photo is copied out of the app's own storage. */
 export function getListImageName({ coverType, coverRef }: MoneyList): string {
-  if (coverType === "photo") return "mascot";
-  return COVER_NAMES.find((name) => name === coverRef) ?? COVER_NAMES[0];
+  return coverType === "photo" ? "mascot" : resolveCoverName(coverRef);
 }
 
 export function buildWidgetImageSvg(imageName: string): string {

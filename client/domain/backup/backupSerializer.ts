@@ -1,7 +1,7 @@
 import { sumValues } from "../arithmetic";
 import { BackupError } from "./backupError";
 import type { Snapshot } from "./backupParser";
-import { findIntegrityProblem, unlinkMissingBills } from "./journalIntegrity";
+import { findIntegrityProblem } from "./journalIntegrity";
 import type { Journal } from "../schemas/journal";
 
 // A backup is its head, one line for each photo, and `BACKUP_TAIL`, so it can be written in parts.
@@ -10,6 +10,15 @@ export const BACKUP_TAIL = "\n}}\n";
 
 export function serializeSnapshot(snapshot: Snapshot, schemaVersion: number): string {
   return JSON.stringify({ app: "tuckjar", schemaVersion, ...snapshot });
+}
+
+/** Clears `billId` where the bill is gone, as it is after the deletion of the bill's own list. */
+function unlinkMissingBills(journal: Journal): Journal {
+  const billIds = new Set(journal.bills.map(({ id }) => id));
+  const entries = journal.entries.map((entry) =>
+    entry.billId === null || billIds.has(entry.billId) ? entry : { ...entry, billId: null },
+  );
+  return { ...journal, entries };
 }
 
 /** Returns the text up to the first photo. Throws a `BackupError` if a restore would refuse it. */

@@ -144,12 +144,3 @@ export function findIntegrityProblem(journal: Journal): string | null {
     (isPinValid ? null : "The pinned list is missing.")
   );
 }
-
-/** Clears `billId` where the bill is gone, as it is after the deletion of the bill's own list. */
-export function unlinkMissingBills(journal: Journal): Journal {
-  const billIds = new Set(journal.bills.map(({ id }) => id));
-  const entries = journal.entries.map((entry) =>
-    entry.billId === null || billIds.has(entry.billId) ? entry : { ...entry, billId: null },
-  );
-  return { ...journal, entries };
-}

@@ -1,6 +1,6 @@
 import { validateAmount } from "./amountValidation";
 import type { IsoDate } from "../dates";
-import { getNoteError } from "./fieldValidation";
+import { getFutureDateError, getNoteError } from "./fieldValidation";
 import { toKeypadText } from "./keypadInput";
 import { formatAmount } from "../format/moneyFormat";
 import type { Locale } from "../locale";
@@ -67,8 +67,7 @@ export function resolveContributionDraft(
     contribution: { ...baseContribution, amountMinor, date, note: note.trim() },
     errors: {
       amount: amount.errorMessage ?? getNegativeTotalError(amountMinor, context),
-      // A stored date can be after today once the user has traveled west.
-      date: date > today && date !== baseContribution.date ? "Pick today or an earlier day." : null,
+      date: getFutureDateError(date, baseContribution.date, today),
       note: getNoteError(note),
     },
   };

@@ -2,7 +2,7 @@ import { allocateByBalance, allocateByPlan, getPlanJarsOn } from "../allocations
 import { validateAmount } from "./amountValidation";
 import type { IsoDate } from "../dates";
 import { createEntry } from "../entries";
-import { getNoteError } from "./fieldValidation";
+import { getFutureDateError, getNoteError } from "./fieldValidation";
 import { formatAmount } from "../format/moneyFormat";
 import { getPlanJars, type JarBalances } from "../jars";
 import { toKeypadText } from "./keypadInput";
@@ -121,9 +121,7 @@ function getDateError(
 ): string | null {
   if (date < list.startDate)
     return `This list starts on ${formatShortDate(list.startDate, today)}.`;
-  // A stored date can be after today once the user has traveled west.
-  const isStoredDate = !isNew && date === baseEntry.date;
-  return date > today && !isStoredDate ? "Pick today or an earlier day." : null;
+  return getFutureDateError(date, isNew ? null : baseEntry.date, today);
 }
 
 const TRANSFER_FIELDS = ["amountMinor", "date", "fromJarId", "toJarId"] as const;

@@ -60,6 +60,15 @@ export function getStartDateError(
   return null;
 }
 
+/** `storedDate` is accepted, because it can be after `today` once the user has traveled west. */
+export function getFutureDateError(
+  date: IsoDate,
+  storedDate: IsoDate | null,
+  today: IsoDate,
+): string | null {
+  return date > today && date !== storedDate ? "Pick today or an earlier day." : null;
+}
+
 export function hasErrors(errors: Record<string, string | null>): boolean {
   return Object.values(errors).some((message) => message !== null);
 }
