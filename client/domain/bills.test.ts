@@ -1,13 +1,11 @@
-import { BILL_ID, buildBill, buildId, buildList, buildPurchase, buildTopUp } from "@test/builders";
+import { BILL_ID, buildBill, buildPurchase, buildTopUp } from "@test/builders";
 
-import { getBillPlan } from "./billPlan";
 import {
   getBillDueDates,
   getPaidDueDates,
   getPayableDueDate,
   resumeBill,
   skipOccurrence,
-  sumOccurrencesByCurrency,
 } from "./bills";
 
 const TODAY = "2027-01-14";
@@ -96,42 +94,4 @@ it("makes no date of a pause overdue on resuming", () => {
   const bill = resumeBill(buildBill({ active: false }), "2027-03-20");
 
   expect(getPayableDueDate(bill, buildPaidDueDates(), "2027-03-20")).toBe("2027-04-16");
-});
-
-describe("getBillPlan", () => {
-  it("separates bills due within a week from later ones", () => {
-    const bills = [
-      buildBill({ id: buildId(32), dueDay: 22, firstDueDate: "2027-01-22" }),
-      buildBill({ dueDay: 21, firstDueDate: "2027-01-21" }),
-    ];
-
-    expect(getBillPlan(bills, [], buildPaidDueDates(), TODAY)).toMatchObject({
-      dueSoon: [{ dueDate: "2027-01-21" }],
-      dueLater: [{ dueDate: "2027-01-22" }],
-    });
-  });
-
-  it("treats the bill of an archived list as inactive", () => {
-    const archivedList = buildList({ archived: true, archivedDate: "2027-01-10" });
-
-    expect(getBillPlan([buildBill()], [archivedList], buildPaidDueDates(), TODAY)).toMatchObject({
-      dueSoon: [],
-      outstanding: [],
-      inactive: [{ bill: { id: BILL_ID } }],
-    });
-  });
-
-  it("totals overdue and coming payments per currency", () => {
-    const bills = [
-      buildBill({ repeat: "weekly", firstDueDate: "2027-01-09" }),
-      buildBill({ id: buildId(32), listId: null, currency: "JPY", amountMinor: 300 }),
-    ];
-
-    const { outstanding } = getBillPlan(bills, [], buildPaidDueDates(), TODAY);
-
-    expect(sumOccurrencesByCurrency(outstanding)).toEqual([
-      { currency: "USD", totalMinor: 3000 },
-      { currency: "JPY", totalMinor: 300 },
-    ]);
-  });
 });

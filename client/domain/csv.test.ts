@@ -79,11 +79,7 @@ it("labels an adjustment that has no note", () => {
 });
 
 it("marks an adjustment that has its own note", () => {
-  const csv = buildCsv(
-    buildList(),
-    [],
-    [buildPurchase({ isAdjustment: true, note: "Lost coins" })],
-  );
+  const entry = buildPurchase({ isAdjustment: true, note: "Lost coins" });
 
-  expect(csv).toContain(",Wallet match: Lost coins");
+  expect(getCells(entry).note).toBe("Wallet match: Lost coins");
 });

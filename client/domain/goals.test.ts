@@ -1,20 +1,6 @@
-import {
-  buildContribution,
-  buildGoal,
-  buildId,
-  GERMAN_LOCALE,
-  GOAL_ID,
-  US_LOCALE,
-} from "@test/builders";
+import { buildContribution, buildGoal, buildId, GOAL_ID, US_LOCALE } from "@test/builders";
 
 import { describeGoalProgress, getMilestoneLabel } from "./format/goalText";
-import {
-  createContributionDraft,
-  getDeletionError,
-  resolveContributionDraft,
-  type ContributionDraft,
-} from "./forms/contributionDraft";
-import { createGoalDraft, resolveGoalDraft, type GoalDraft } from "./forms/goalDraft";
 import { getGoalProgress, getSavedByCurrency, listGoalContributions } from "./goals";
 
 const TODAY = "2027-01-14";
@@ -78,69 +64,4 @@ it("lists contributions newest first", () => {
     "second",
     "first",
   ]);
-});
-
-describe("a goal draft", () => {
-  function resolveDraft(changes: Partial<GoalDraft>, goal = buildGoal(), locale = US_LOCALE) {
-    return resolveGoalDraft({ ...createGoalDraft(goal, locale), ...changes }, goal, TODAY, locale);
-  }
-
-  it("round-trips a target with a decimal comma", () => {
-    expect(
-      resolveDraft({}, buildGoal({ targetMinor: 123_450 }), GERMAN_LOCALE).goal.targetMinor,
-    ).toBe(123_450);
-  });
-
-  it("rejects a target of 0", () => {
-    expect(resolveDraft({ targetText: "0" }).errors.target).toBe(
-      "The amount needs to be more than 0.",
-    );
-  });
-
-  it("rejects a new deadline in the past", () => {
-    expect(resolveDraft({ deadline: "2027-01-13" }).errors.deadline).toBe(
-      "Pick today or a later day.",
-    );
-  });
-
-  it("accepts the stored deadline of an overdue goal", () => {
-    expect(resolveDraft({}, buildGoal({ deadline: "2027-01-13" })).errors.deadline).toBeNull();
-  });
-});
-
-describe("a contribution draft", () => {
-  const baseContribution = buildContribution();
-  const context = { goal: buildGoal(), baseContribution, today: TODAY, locale: US_LOCALE };
-
-  function resolveDraft(changes: Partial<ContributionDraft>, otherSavedMinor = 0) {
-    const draft = { ...createContributionDraft(baseContribution, "USD"), ...changes };
-    return resolveContributionDraft(draft, { ...context, otherSavedMinor });
-  }
-
-  it("accepts a withdrawal of the whole total", () => {
-    expect(resolveDraft({ type: "withdrawal", amountText: "10" }, 1000)).toMatchObject({
-      contribution: { amountMinor: -1000 },
-      errors: { amount: null },
-    });
-  });
-
-  it("rejects a withdrawal above the total", () => {
-    expect(resolveDraft({ type: "withdrawal", amountText: "10.01" }, 1000).errors.amount).toBe(
-      "This goal only has $10.00.",
-    );
-  });
-
-  it("rejects a correction below the withdrawn amount", () => {
-    expect(resolveDraft({ amountText: "2.99" }, -300).errors.amount).toBe(
-      "You already took $3.00 of this out, so it needs to add at least that.",
-    );
-  });
-
-  it("rejects a future date", () => {
-    expect(resolveDraft({ date: "2027-01-15" }).errors.date).toBe("Pick today or an earlier day.");
-  });
-
-  it("allows a deletion that leaves exactly 0", () => {
-    expect(getDeletionError({ ...context, otherSavedMinor: 0 })).toBeNull();
-  });
 });

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { PROPERTY_OPTIONS } from "@test/arbitraries";
 import { buildList, buildNote, buildPurchase, buildTopUp, buildTransfer } from "@test/builders";
 import { buildReport } from "@test/reports";
 
@@ -96,6 +97,6 @@ it("has buckets that cover the range, and buckets and parts that total its spend
         expect(sumValues(parts.map((part) => part.spentMinor))).toBe(sumSpending(entries, range));
       },
     ),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -33,5 +33,8 @@ it("counts no allowance that arrived before the range", () => {
 it("names no weekday when two are tied", () => {
   const entries = [buildPurchase({ date: "2027-01-05" }), buildPurchase({ date: "2027-01-06" })];
 
-  expect(buildSentences({ entries })).toHaveLength(2);
+  expect(buildSentences({ entries })).toEqual([
+    "You got $40.00 in allowance.",
+    "You spent $2.00 on 2 purchases.",
+  ]);
 });

@@ -25,9 +25,7 @@ function createPublisher(platform: "android" | "ios", storage = new MockStorage(
 beforeEach(() => jest.clearAllMocks());
 
 describe("on iOS", () => {
-  it("stores one JSON string under the app group and key that the extension reads", async () => {
-    const swiftSource = readFileSync(SWIFT_STORE_PATH, "utf8");
-
+  it("stores one JSON string in the app group", async () => {
     await createPublisher("ios").publishSnapshot(buildSnapshot());
 
     expect(ExtensionStorage).toHaveBeenCalledWith("group.app.tuckjar");
@@ -35,6 +33,11 @@ describe("on iOS", () => {
       "widgetSnapshot",
       JSON.stringify(buildSnapshot()),
     );
+  });
+
+  it("has an extension that reads the same app group and key", () => {
+    const swiftSource = readFileSync(SWIFT_STORE_PATH, "utf8");
+
     expect(swiftSource).toContain('appGroup = "group.app.tuckjar"');
     expect(swiftSource).toContain('snapshotKey = "widgetSnapshot"');
   });
@@ -70,7 +73,9 @@ describe("on Android", () => {
     storage.failsWrites = true;
     const snapshot = buildSnapshot(WIDGET_JOURNAL, { lockEnabled: true });
 
-    await expect(createPublisher("android", storage).publishSnapshot(snapshot)).rejects.toThrow();
+    await expect(createPublisher("android", storage).publishSnapshot(snapshot)).rejects.toThrow(
+      "Injected write error",
+    );
     await jest.runAllTimersAsync();
 
     const [{ renderWidget }] = jest.mocked(requestWidgetUpdate).mock.calls[0];
