@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 import type { ColorToken } from "@/constants/theme";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { AppText } from "./AppText";
 import { VStack } from "./Stack";
 import { Touchable } from "./Touchable";
-import { useIsCompact } from "./useIsCompact";
 
 interface AmountRowProps {
   badge: ReactElement;

@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useOverlay } from "@/context/OverlayContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Backdrop } from "./Backdrop";
 import { Button } from "./Button";
 import { Headline } from "./Headline";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface ConfirmOptions {
   title: string;

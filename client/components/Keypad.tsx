@@ -7,12 +7,12 @@ import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
 import { getCurrency } from "@/domain/currencies";
 import { applyKeypadKey, KEYPAD_KEYS, type KeypadKey } from "@/domain/forms/keypadInput";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { AppText } from "./AppText";
 import { playLightHaptic } from "./haptics";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
-import { useIsShortWindow } from "./useIsShortWindow";
 
 interface KeypadProps {
   currency: string;

@@ -5,9 +5,9 @@ import { SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { joinAmountParts } from "@/domain/format/moneyFormat";
 import { getKeypadAmountParts } from "@/domain/forms/keypadInput";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AmountPartsText } from "./AmountText";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface KeypadAmountProps {
   text: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsCompact } from "@/hooks/useIsCompact";
+
 import { AppText } from "./AppText";
 import { ProgressBar } from "./ProgressBar";
 import { HStack, VStack } from "./Stack";
-import { useIsCompact } from "./useIsCompact";
 
 interface LabeledBarProps {
   label: string;

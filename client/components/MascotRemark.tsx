@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
+import { useIsCompact } from "@/hooks/useIsCompact";
+
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Mascot } from "./Mascot";
 import { HStack, VStack } from "./Stack";
-import { useIsCompact } from "./useIsCompact";
 
 /** A short remark from the mascot, in a tinted card. */
 export function MascotRemark({ children }: PropsWithChildren): ReactElement {

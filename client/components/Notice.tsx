@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import type { ColorToken } from "@/constants/theme";
 import { getTextStyle } from "@/constants/typography";
 import { useFontScale } from "@/context/DeviceSettingsContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { HStack, VStack } from "./Stack";
-import { useAnnouncement } from "./useAnnouncement";
 
 export type NoticeTone = "info" | "success" | "warning" | "error";
 

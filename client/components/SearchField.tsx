@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/layout";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { AppTextInput } from "./AppTextInput";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { useIsCompact } from "./useIsCompact";
 
 interface SearchFieldProps {
   placeholder: string;

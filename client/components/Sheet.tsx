@@ -11,11 +11,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Backdrop } from "./Backdrop";
 import { Headline } from "./Headline";
 import { IconButton } from "./IconButton";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface SheetProps {
   title: string;

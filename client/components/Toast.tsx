@@ -7,11 +7,11 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface ToastOptions {
   message: string;

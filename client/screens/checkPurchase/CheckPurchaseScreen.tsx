@@ -7,13 +7,13 @@ import { Keypad } from "@/components/Keypad";
 import { KeypadAmount } from "@/components/KeypadAmount";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { sumOccurrences } from "@/domain/bills";
 import { validateAmount } from "@/domain/forms/amountValidation";
 import { checkPurchase } from "@/domain/ledger";
 import { getNextResetDate, getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useListSummary } from "@/hooks/useListSummary";
 import type { RootStackScreenProps } from "@/navigation/routes";
 

@@ -6,7 +6,6 @@ import { Icon } from "@/components/Icon";
 import { InverseCard } from "@/components/InverseCard";
 import { ProgressBar } from "@/components/ProgressBar";
 import { HStack, VStack } from "@/components/Stack";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { applyOpacity } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { useToday } from "@/context/TodayContext";
@@ -16,6 +15,7 @@ import { formatDate, formatShortDate } from "@/domain/format/dateFormat";
 import { formatCount } from "@/domain/format/text";
 import type { ListSummary } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface DailyFigureProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Accent, Headline } from "@/components/Headline";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import type { TextVariant } from "@/constants/typography";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface ResultHeadlineProps {

@@ -4,12 +4,12 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Keypad } from "@/components/Keypad";
 import { Screen } from "@/components/Screen";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { getKindLabel } from "@/domain/format/entryText";
 import type { EntryPreset } from "@/domain/forms/entryDraft";
 import type { Entry } from "@/domain/schemas/entry";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useAmountTextUpdater } from "@/hooks/useAmountTextUpdater";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useListEntries } from "@/hooks/useListEntries";
 import type { RootStackParamList, RootStackScreenProps } from "@/navigation/routes";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Icon } from "@/components/Icon";
 import { HStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { JarChip } from "./JarChip";
 import type { EntryForm } from "./useEntryForm";

@@ -8,8 +8,8 @@ import { Card } from "@/components/Card";
 import { Cover } from "@/components/Cover";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { GoalStatus } from "./GoalStatus";

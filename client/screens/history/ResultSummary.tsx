@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { Accent, Headline } from "@/components/Headline";
 import { VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { formatCount } from "@/domain/format/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { HistorySearch } from "./useHistorySearch";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { HeroBanner } from "@/components/HeroBanner";
 import { IconButton } from "@/components/IconButton";
 import { Mascot } from "@/components/Mascot";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { DroppingCoin } from "./DroppingCoin";
 

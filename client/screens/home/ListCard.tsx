@@ -7,9 +7,9 @@ import { Cover } from "@/components/Cover";
 import { IconButton } from "@/components/IconButton";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useListSummary } from "@/hooks/useListSummary";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 

@@ -5,10 +5,10 @@ import { AppText } from "@/components/AppText";
 import { AppTextInput } from "@/components/AppTextInput";
 import { Notice } from "@/components/Notice";
 import { HStack, VStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio } from "@/domain/arithmetic";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { JarFigure } from "./JarFigure";

@@ -6,11 +6,11 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
 import type { Content } from "@/content/schema";
 import { getReadingStatus } from "@/content/steps";
 import type { ContentProgress } from "@/domain/schemas/progress";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { ContentCover } from "../shared/ContentCover";
 import { ReadingMark } from "../shared/ReadingMark";

@@ -8,7 +8,6 @@ import { IconButton } from "@/components/IconButton";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useOverlay } from "@/context/OverlayContext";
 import { useToday } from "@/context/TodayContext";
@@ -16,6 +15,7 @@ import { formatDateRange, formatShortDate } from "@/domain/format/dateFormat";
 import { formatFrequency } from "@/domain/format/scheduleText";
 import { formatCount } from "@/domain/format/text";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { BreakdownSheet } from "./BreakdownSheet";

@@ -10,13 +10,13 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SplitBar } from "@/components/SplitBar";
 import { HStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
 import { changeSplitMode } from "@/domain/forms/splitDraft";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { ListForm } from "./useListForm";

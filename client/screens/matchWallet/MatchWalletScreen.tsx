@@ -8,8 +8,8 @@ import { KeypadAmount } from "@/components/KeypadAmount";
 import { MascotRemark } from "@/components/MascotRemark";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import type { MoneyList } from "@/domain/schemas/list";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useMoneyFormat, type MoneyFormat } from "@/hooks/useMoneyFormat";
 import type { RootStackScreenProps } from "@/navigation/routes";
 

@@ -5,8 +5,8 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Spinner } from "@/components/Spinner";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { SCRIM_COLOR } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface ImportProgressProps {
   result: Promise<unknown>;

@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { HStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { THEMES } from "@/constants/theme";
 import { ThemeProvider } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface PhotoOverlayProps {
   title: string;

@@ -8,9 +8,9 @@ import { HeroScreen } from "@/components/HeroScreen";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { useServices } from "@/context/ServicesContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { usePlus } from "@/hooks/usePlus";
 
 import { FeatureList } from "./FeatureList";

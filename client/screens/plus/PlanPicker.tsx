@@ -5,9 +5,9 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { HStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import type { BillingProduct } from "@/services/billing";
 
 interface PlanPickerProps {

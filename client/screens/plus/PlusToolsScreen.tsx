@@ -10,8 +10,8 @@ import { Icon } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import { HStack, VStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { usePlus, type PlusState } from "@/hooks/usePlus";
 import { Drawing } from "@/illustrations/Drawing";
 

@@ -1,5 +1,5 @@
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { useServices } from "@/context/ServicesContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useExternalActivity } from "@/hooks/useExternalActivity";
 
 import type { StoreNotice } from "./storeNotices";

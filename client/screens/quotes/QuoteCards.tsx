@@ -7,10 +7,10 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
 import { formatQuoteCitation, formatQuoteSource } from "@/content/quoteArchive";
 import type { Quote } from "@/content/quotes";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { copyText } from "../shared/copyText";
 import { useSourceLink } from "../shared/useSourceLink";

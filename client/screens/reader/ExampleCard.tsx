@@ -5,9 +5,9 @@ import { AppText } from "@/components/AppText";
 import { RowGroup } from "@/components/Card";
 import { SectionLabel } from "@/components/SectionLabel";
 import { HStack, VStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
 import type { Example } from "@/content/schema";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 export function ExampleCard({ example }: { example: Example }): ReactElement {
   const isCompact = useIsCompact();

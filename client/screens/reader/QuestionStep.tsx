@@ -5,10 +5,10 @@ import { AppText } from "@/components/AppText";
 import { playLightHaptic } from "@/components/haptics";
 import { MascotRemark } from "@/components/MascotRemark";
 import { VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { RADIUS, SPACING } from "@/constants/layout";
 import type { Content, Question } from "@/content/schema";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { AnswerOption, type AnswerMark } from "./AnswerOption";
 import { StepHeading } from "./StepHeading";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface StepBarProps {
   /** Equals `stepCount` on the finish step. */

@@ -5,9 +5,9 @@ import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { HeroScreen } from "@/components/HeroScreen";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { useToday } from "@/context/TodayContext";
 import { formatCreationDate } from "@/domain/backup/backupText";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import type { PendingRecovery } from "./usePendingRecovery";
 import { useRecoveryActions } from "./useRecoveryActions";

@@ -10,14 +10,14 @@ import { Accent, Headline } from "@/components/Headline";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { GUIDES } from "@/content/catalog";
 import { searchGuides } from "@/content/guideSearch";
 import { TOPIC_LABELS, TOPICS, type Topic } from "@/content/topics";
 import { formatCount } from "@/domain/format/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useContentProgress } from "@/hooks/useContentProgress";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { GUIDE_CARD_MARGIN, GuideCard } from "./GuideCard";
 

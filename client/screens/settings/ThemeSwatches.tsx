@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { BORDER_WIDTH, RADIUS, SPACING } from "@/constants/layout";
 import { THEMES, type Theme } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { THEME_NAMES, type ThemeName } from "@/domain/schemas/settings";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { ThemeGradient } from "../shared/ThemeGradient";
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HStack } from "@/components/Stack";
-import { useIsCompact } from "@/components/useIsCompact";
 import { SPACING } from "@/constants/layout";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { ReportRangeChip } from "./ReportRangeChip";
 import type { ReportState } from "./useSpendingReport";

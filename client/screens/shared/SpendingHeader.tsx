@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StepButtons, type StepButtonsProps } from "@/components/charts/StepButtons";
 import { Accent, Headline } from "@/components/Headline";
 import { HStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 interface SpendingHeaderProps extends StepButtonsProps {

@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Touchable } from "@/components/Touchable";
-import { useIsCompact } from "@/components/useIsCompact";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { getMonth } from "@/domain/dates";
@@ -13,6 +12,7 @@ import { formatAmount } from "@/domain/format/moneyFormat";
 import type { MonthGrid } from "@/domain/reports/calendar";
 import { getRecordedRange, type ReportContext } from "@/domain/reports/reportRange";
 import { formatMonthName } from "@/domain/reports/yearOverview";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { MonthHeatmap } from "./MonthHeatmap";
 

@@ -5,9 +5,9 @@ import { AmountPartsText } from "@/components/AmountText";
 import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
-import { useIsShortWindow } from "@/components/useIsShortWindow";
 import { joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 export interface ActivityResult {
   figure: AmountParts;

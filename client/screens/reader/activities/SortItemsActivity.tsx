@@ -9,9 +9,9 @@ import { playLightHaptic } from "@/components/haptics";
 import { Icon } from "@/components/Icon";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { SPACING } from "@/constants/layout";
 import { getSortFeedback, type SortCategory, type SortFeedback } from "@/content/sortFeedback";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import type { ActivityProps } from "./activityProps";
 

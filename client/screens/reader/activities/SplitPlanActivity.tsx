@@ -4,12 +4,12 @@ import { AppText } from "@/components/AppText";
 import { Card, RowGroup } from "@/components/Card";
 import { ProgressBar } from "@/components/ProgressBar";
 import { HStack, VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { useTheme } from "@/context/ThemeContext";
 import { getFillRatio, splitByPercents } from "@/domain/arithmetic";
 import { rebalancePercents } from "@/domain/learning/activities";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import type { ActivityProps } from "./activityProps";
 import { AmountStepperRow, ValueStepperRow } from "./StepperRow";

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { InverseCard } from "@/components/InverseCard";
 import { HStack, VStack } from "@/components/Stack";
-import { useAnnouncement } from "@/components/useAnnouncement";
 import { getFillRatio } from "@/domain/arithmetic";
 import type { UnitPriceComparison } from "@/domain/learning/activities";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import type { ActivityProps } from "./activityProps";
 import { MISSING_INPUT_MESSAGE } from "./ActivityResultCard";
