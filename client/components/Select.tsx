@@ -11,7 +11,7 @@ import { useIsLocked } from "@/hooks/useIsLocked";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 
-interface SelectProps<T> {
+export interface SelectProps<T> {
   title: string;
   options: readonly { value: T; label: string }[];
   value: T;

@@ -10,6 +10,12 @@ import { useExternalActivity } from "@/hooks/useExternalActivity";
 import { UNDO_RETENTION_DAYS } from "@/store/backup/fileCleanup";
 import { readBackupFile } from "@/store/backup/restore";
 
+function describeReplacement(currentJournal: Journal | undefined): string {
+  if (!currentJournal) return "It replaces the journal that didn’t open.";
+  if (!hasRecords(currentJournal)) return "App lock, widgets and Plus are set up on each phone.";
+  return `It replaces what’s here now: ${describeJournal(currentJournal)}. You can undo that in Settings for ${UNDO_RETENTION_DAYS} days.`;
+}
+
 /**
  * Returns a function that lets the user pick a backup and confirm that it replaces `currentJournal`.
  * It resolves with null after a cancellation, or after explaining why the file was refused.
@@ -23,16 +29,10 @@ export function useBackupPicker(): (currentJournal?: Journal) => Promise<Backup 
 
   function confirmRestore(backup: Backup, currentJournal?: Journal): Promise<boolean> {
     const contents = describeJournal(backup.journal, backup.photos.size);
-    const paragraphs = [`It’s from ${formatCreationDate(backup, today)} and holds ${contents}.`];
-    if (!currentJournal) paragraphs.push("It replaces the journal that didn’t open.");
-    else if (hasRecords(currentJournal)) {
-      paragraphs.push(
-        `It replaces what’s here now: ${describeJournal(currentJournal)}. You can undo that in Settings for ${UNDO_RETENTION_DAYS} days.`,
-      );
-    } else paragraphs.push("App lock, widgets and Plus are set up on each phone.");
+    const description = `It’s from ${formatCreationDate(backup, today)} and holds ${contents}.`;
     return requestConfirmation({
       title: "Restore this backup?",
-      message: paragraphs.join("\n\n"),
+      message: `${description}\n\n${describeReplacement(currentJournal)}`,
       confirmLabel: "Restore",
     });
   }

@@ -10,8 +10,8 @@ import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
 import { getBillPlan, type BillPlan } from "@/domain/billPlan";
-import { getNextDueDate } from "@/domain/bills";
-import { getDayOffset, getLaterDate } from "@/domain/dates";
+import { getNextDueDate, type BillOccurrence } from "@/domain/bills";
+import { getDayOffset, getLaterDate, type IsoDate } from "@/domain/dates";
 import { useBills } from "@/hooks/useBills";
 import { useArchivedLists } from "@/hooks/useLists";
 import { usePlus } from "@/hooks/usePlus";
@@ -43,6 +43,16 @@ function NoBillsState(): ReactElement {
   );
 }
 
+/** Returns each active bill's first unpaid occurrence on or after `today`, earliest first. */
+function listUpcomingOccurrences(plan: BillPlan, today: IsoDate): BillOccurrence[] {
+  return [...plan.dueSoon, ...plan.dueLater]
+    .map(({ bill, dueDate }) => ({
+      bill,
+      dueDate: getNextDueDate(bill, getLaterDate(dueDate, today)),
+    }))
+    .sort((first, second) => getDayOffset(second.dueDate, first.dueDate));
+}
+
 /** Shows no overdue dates, because they cannot be recorded or skipped without Plus. */
 function ReadOnlyBills({ plan }: { plan: BillPlan }): ReactElement {
   const today = useToday();
@@ -60,15 +70,9 @@ function ReadOnlyBills({ plan }: { plan: BillPlan }): ReactElement {
         </AppText>
       </VStack>
       <RowGroup>
-        {[...plan.dueSoon, ...plan.dueLater]
-          .map(({ bill, dueDate }) => ({
-            bill,
-            dueDate: getNextDueDate(bill, getLaterDate(dueDate, today)),
-          }))
-          .sort((first, second) => getDayOffset(second.dueDate, first.dueDate))
-          .map(({ bill, dueDate }) => (
-            <BillRow key={bill.id} bill={bill} dueDate={dueDate} />
-          ))}
+        {listUpcomingOccurrences(plan, today).map(({ bill, dueDate }) => (
+          <BillRow key={bill.id} bill={bill} dueDate={dueDate} />
+        ))}
         {plan.inactive.map(({ bill }) => (
           <BillRow key={bill.id} bill={bill} dueDate={null} />
         ))}

@@ -41,6 +41,17 @@ export interface CalendarState {
   selectDate: (date: IsoDate | null) => void;
 }
 
+function resolveSelectedDate(
+  month: IsoMonth,
+  monthEntries: readonly Entry[],
+  pickedDate: IsoDate | null,
+  today: IsoDate,
+): IsoDate {
+  if (pickedDate && getMonth(pickedDate) === month) return pickedDate;
+  if (getMonth(today) === month) return today;
+  return monthEntries.at(-1)?.date ?? getMonthRange(month).startDate;
+}
+
 export function useCalendar(
   { lists, selectedList }: ListSelection,
   { currency, month: requestedMonth }: TabParamList["Calendar"] = {},
@@ -74,10 +85,7 @@ export function useCalendar(
     };
   }, [displayedLists, entriesByList, month, firstWeekday]);
 
-  const selectedDate =
-    [pickedDate, today, monthEntries.at(-1)?.date].find(
-      (date) => date && getMonth(date) === month,
-    ) ?? getMonthRange(month).startDate;
+  const selectedDate = resolveSelectedDate(month, monthEntries, pickedDate, today);
   const selectedEntries = useMemo(
     () => monthEntries.filter((entry) => entry.date === selectedDate),
     [monthEntries, selectedDate],

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Accent, Headline } from "@/components/Headline";
@@ -7,38 +7,22 @@ import { Keypad } from "@/components/Keypad";
 import { KeypadAmount } from "@/components/KeypadAmount";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { useLocale } from "@/context/DeviceSettingsContext";
-import { sumOccurrences } from "@/domain/bills";
-import { validateAmount } from "@/domain/forms/amountValidation";
-import { checkPurchase } from "@/domain/ledger";
-import { getNextResetDate, getSettingsRange } from "@/domain/periods";
 import type { MoneyList } from "@/domain/schemas/list";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
-import { useListSummary } from "@/hooks/useListSummary";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { DailyAmountCard } from "./DailyAmountCard";
-import { DueBillsNotice } from "./DueBillsNotice";
+import { PurchaseNotices } from "./PurchaseNotices";
 import { ResultHeadline } from "./ResultHeadline";
-import { useDueBills } from "./useDueBills";
+import { usePurchaseCheck } from "./usePurchaseCheck";
 import { ActiveListGate } from "../shared/ActiveListGate";
 
 function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
   const navigation = useNavigation();
-  const summary = useListSummary(list);
-  const dueBills = useDueBills(summary);
+  const check = usePurchaseCheck(list);
+  const { amountText, setAmountText, amountMinor, errorMessage, summary, summaryAfter } = check;
   const isShortWindow = useIsShortWindow();
   const headlineVariant = isShortWindow ? "title" : "headline";
-  const [amountText, setAmountText] = useState("");
-  const { amountMinor, errorMessage } = validateAmount(
-    amountText || "0",
-    list.currency,
-    useLocale(),
-    { allowZero: true },
-  );
-  const result = checkPurchase(summary, amountMinor);
-  const nextSettings = getSettingsRange(list, getNextResetDate(summary)).settings;
-  const reducesNextAllowance = nextSettings.carryOver && nextSettings.allowanceMinor > 0;
 
   function recordPurchase(): void {
     navigation.dispatch(
@@ -47,21 +31,7 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
   }
 
   // In a short window these follow the card, which must stay in view while typing.
-  const notices = (
-    <>
-      {amountMinor > 0 && result.remainingMinor < 0 && (
-        <Notice
-          tone="warning"
-          message={`That’s more than you have left.${reducesNextAllowance ? " The rest would come out of your next allowance." : ""}`}
-        />
-      )}
-      <DueBillsNotice
-        occurrences={dueBills}
-        summary={{ ...summary, ...result }}
-        currency={list.currency}
-      />
-    </>
-  );
+  const notices = <PurchaseNotices check={check} currency={list.currency} />;
 
   return (
     <Screen
@@ -81,8 +51,8 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
     >
       {amountMinor > 0 ? (
         <ResultHeadline
-          billTotalMinor={sumOccurrences(dueBills)}
-          remainingMinor={result.remainingMinor}
+          billTotalMinor={check.billTotalMinor}
+          remainingMinor={summaryAfter.remainingMinor}
           currency={list.currency}
           variant={headlineVariant}
         />
@@ -98,7 +68,7 @@ function CheckPurchase({ list }: { list: MoneyList }): ReactElement {
       <DailyAmountCard
         list={list}
         summary={summary}
-        dailyAmountAfterMinor={result.dailyAmountMinor}
+        dailyAmountAfterMinor={summaryAfter.dailyAmountMinor}
       />
       {isShortWindow && notices}
     </Screen>

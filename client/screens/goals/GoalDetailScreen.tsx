@@ -1,65 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
-import { BalanceText } from "@/components/AmountText";
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Celebration } from "@/components/Celebration";
-import { Chip, ChipGroup } from "@/components/Chip";
-import { Cover } from "@/components/Cover";
 import { Accent, Headline } from "@/components/Headline";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SectionLabel } from "@/components/SectionLabel";
 import { HStack, VStack } from "@/components/Stack";
-import { SPACING } from "@/constants/layout";
 import { useToday } from "@/context/TodayContext";
 import { getMilestoneLabel } from "@/domain/format/goalText";
 import type { ContributionType } from "@/domain/forms/contributionDraft";
 import { getGoalProgress } from "@/domain/goals";
 import type { Goal } from "@/domain/schemas/goal";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { ContributionList } from "./ContributionList";
-import { GoalStatus } from "./GoalStatus";
-import { MilestoneTrack } from "./MilestoneTrack";
 import { MissingGoalScreen } from "./MissingGoalScreen";
-import { useGoal, useGoalContributions, type GoalWithProgress } from "./useGoals";
-
-interface ProgressCardProps extends GoalWithProgress {
-  isJustReached?: boolean;
-  onEdit: () => void;
-}
-
-function ProgressCard({ goal, progress, isJustReached, onEdit }: ProgressCardProps): ReactElement {
-  const { formatAmount } = useMoneyFormat(goal.currency);
-
-  return (
-    <Card isPadded={false}>
-      <Cover source={goal} height={132} shape="banner" />
-      <VStack gap="sm" style={styles.figures}>
-        <VStack accessible>
-          <BalanceText amountMinor={progress.savedMinor} currency={goal.currency} variant="hero" />
-          <AppText color="textSecondary">
-            {progress.percent}% of {formatAmount(goal.targetMinor)}
-          </AppText>
-        </VStack>
-        <MilestoneTrack progress={progress} />
-        <GoalStatus goal={goal} progress={progress} />
-        {progress.status === "overdue" && (
-          <ChipGroup>
-            <Chip icon="calendar" label="Pick a new date" onPress={onEdit} />
-          </ChipGroup>
-        )}
-      </VStack>
-      {isJustReached && progress.status === "reached" && <Celebration />}
-    </Card>
-  );
-}
+import { ProgressCard } from "./ProgressCard";
+import { useGoal, useGoalContributions } from "./useGoals";
 
 function GoalDetail({
   goal,
@@ -127,5 +86,3 @@ export function GoalDetailScreen({
     <MissingGoalScreen />
   );
 }
-
-const styles = StyleSheet.create({ figures: { padding: SPACING.lg } });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { AddTile } from "@/components/AddTile";
 import { AppText } from "@/components/AppText";
@@ -20,12 +20,11 @@ import { HomeHeadline } from "./HomeHeadline";
 import { HomeMenu } from "./HomeMenu";
 import { ListCard } from "./ListCard";
 
-interface HomeLayoutProps {
+interface HomeProps {
   onCreateList: () => void;
-  children: ReactNode;
 }
 
-function EmptyHome({ onCreateList, children }: HomeLayoutProps): ReactElement {
+function EmptyHome({ onCreateList }: HomeProps): ReactElement {
   return (
     <ScreenBody hasTabBar banner={<HomeBanner fillRatio={0} isEmpty />}>
       <VStack gap="sm">
@@ -38,16 +37,13 @@ function EmptyHome({ onCreateList, children }: HomeLayoutProps): ReactElement {
       </VStack>
       <Button label="Create a list" icon="plus" onPress={onCreateList} />
       <ArchivedLists />
-      {children}
+      <HomeMenu />
+      <DailyQuote />
     </ScreenBody>
   );
 }
 
-function HomeWithLists({
-  lists,
-  onCreateList,
-  children,
-}: HomeLayoutProps & { lists: MoneyList[] }): ReactElement {
+function HomeWithLists({ lists, onCreateList }: HomeProps & { lists: MoneyList[] }): ReactElement {
   const [firstList, ...otherLists] = lists;
   const summary = useListSummary(firstList);
 
@@ -59,7 +55,8 @@ function HomeWithLists({
         <ListCard key={list.id} list={list} />
       ))}
       <AddTile label="Start another list" onPress={onCreateList} />
-      {children}
+      <HomeMenu />
+      <DailyQuote />
       <ArchivedLists />
     </ScreenBody>
   );
@@ -67,12 +64,8 @@ function HomeWithLists({
 
 export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const lists = useActiveLists();
-  const Layout = lists.length > 0 ? HomeWithLists : EmptyHome;
+  const openListEditor = (): void => navigation.navigate("ListEditor");
 
-  return (
-    <Layout lists={lists} onCreateList={() => navigation.navigate("ListEditor")}>
-      <HomeMenu />
-      <DailyQuote />
-    </Layout>
-  );
+  if (lists.length === 0) return <EmptyHome onCreateList={openListEditor} />;
+  return <HomeWithLists lists={lists} onCreateList={openListEditor} />;
 }

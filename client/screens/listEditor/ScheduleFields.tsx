@@ -7,7 +7,7 @@ import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { Select } from "@/components/Select";
+import { Select, type SelectProps } from "@/components/Select";
 import { VStack } from "@/components/Stack";
 import { WeekdayPicker } from "@/components/WeekdayPicker";
 import { useToday } from "@/context/TodayContext";
@@ -36,64 +36,99 @@ const MONTH_DAY_OPTIONS = Array.from({ length: MAX_RESET_MONTH_DAY }, (_, index)
   label: `The ${formatMonthDay(index + 1)}`,
 }));
 
-export function ScheduleFields({ form }: { form: ListForm }): ReactElement {
+function isOtherInterval(interval: Interval): boolean {
+  return OTHER_INTERVALS.some(({ value }) => value === interval);
+}
+
+function SelectRow<T extends string | number>(
+  props: Omit<SelectProps<T>, "renderTrigger">,
+): ReactElement {
+  const selectedOption = props.options.find(({ value }) => value === props.value);
+
+  return (
+    <Select
+      {...props}
+      renderTrigger={(openPicker) => (
+        <Row label={props.title} value={selectedOption?.label} onPress={openPicker} />
+      )}
+    />
+  );
+}
+
+function IntervalRows({ form }: { form: ListForm }): ReactElement {
+  const { draft, updateDraft, errors } = form;
+
+  return (
+    <RowGroup>
+      {isOtherInterval(draft.interval) && (
+        <SelectRow
+          title="How often"
+          options={OTHER_INTERVALS}
+          value={draft.interval}
+          onChange={(interval) => updateDraft({ interval })}
+        />
+      )}
+      {draft.interval === "monthly" && (
+        <SelectRow
+          title="New allowance on"
+          options={MONTH_DAY_OPTIONS}
+          value={draft.resetMonthDay}
+          onChange={(resetMonthDay) => updateDraft({ resetMonthDay })}
+        />
+      )}
+      {draft.interval === "custom" && (
+        <TextField
+          label="Days between allowances"
+          variant="bodyStrong"
+          inputMode="numeric"
+          selectTextOnFocus
+          value={draft.customDaysText}
+          onChangeText={(customDaysText) => updateDraft({ customDaysText })}
+          errorMessage={errors.customDays}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function NewListHints({ form: { edit, errors } }: { form: ListForm }): ReactElement {
   const today = useToday();
-  const { draft, updateDraft, edit, errors, savedList } = form;
-  const otherInterval = OTHER_INTERVALS.find(({ value }) => value === draft.interval);
+
+  return (
+    <>
+      {!errors.allowance && edit.settings.allowanceMinor === 0 && (
+        <Notice
+          tone="info"
+          message="With no allowance, you add money with top-ups. For a trip, pick Other, then Every few days, and type how long it lasts."
+        />
+      )}
+      {!errors.customDays && (
+        <AppText variant="caption" color="textSecondary">
+          {describeFirstPeriods(edit.settings, edit.startDate, today)}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function ScheduleFields({ form }: { form: ListForm }): ReactElement {
+  const { draft, updateDraft, savedList } = form;
+  const selectedGroup = isOtherInterval(draft.interval) ? "other" : draft.interval;
+
+  function selectGroup(group: Interval | "other"): void {
+    if (group === selectedGroup) return;
+    updateDraft({ interval: group === "other" ? "fortnightly" : group });
+  }
 
   return (
     <VStack gap="md">
       <SegmentedControl<Interval | "other">
         accessibilityLabel="Interval"
         options={INTERVAL_GROUPS}
-        value={otherInterval ? "other" : draft.interval}
-        onChange={(group) =>
-          updateDraft({
-            interval: group === "other" ? (otherInterval?.value ?? "fortnightly") : group,
-          })
-        }
+        value={selectedGroup}
+        onChange={selectGroup}
       />
-      {draft.interval !== "weekly" && (
-        <RowGroup>
-          {otherInterval && (
-            <Select
-              title="How often"
-              options={OTHER_INTERVALS}
-              value={draft.interval}
-              onChange={(interval) => updateDraft({ interval })}
-              renderTrigger={(openPicker) => (
-                <Row label="How often" value={otherInterval.label} onPress={openPicker} />
-              )}
-            />
-          )}
-          {draft.interval === "monthly" && (
-            <Select
-              title="New allowance on"
-              options={MONTH_DAY_OPTIONS}
-              value={draft.resetMonthDay}
-              onChange={(resetMonthDay) => updateDraft({ resetMonthDay })}
-              renderTrigger={(openPicker) => (
-                <Row
-                  label="New allowance on"
-                  value={MONTH_DAY_OPTIONS[draft.resetMonthDay - 1].label}
-                  onPress={openPicker}
-                />
-              )}
-            />
-          )}
-          {draft.interval === "custom" && (
-            <TextField
-              label="Days between allowances"
-              variant="bodyStrong"
-              inputMode="numeric"
-              selectTextOnFocus
-              value={draft.customDaysText}
-              onChangeText={(customDaysText) => updateDraft({ customDaysText })}
-              errorMessage={errors.customDays}
-            />
-          )}
-        </RowGroup>
-      )}
+      {draft.interval !== "weekly" && <IntervalRows form={form} />}
       {usesResetWeekday(draft) && (
         <VStack gap="xs">
           <SectionLabel>
@@ -106,17 +141,7 @@ export function ScheduleFields({ form }: { form: ListForm }): ReactElement {
           />
         </VStack>
       )}
-      {!savedList && !errors.allowance && edit.settings.allowanceMinor === 0 && (
-        <Notice
-          tone="info"
-          message="With no allowance, you add money with top-ups. For a trip, pick Other, then Every few days, and type how long it lasts."
-        />
-      )}
-      {!savedList && !errors.customDays && (
-        <AppText variant="caption" color="textSecondary">
-          {describeFirstPeriods(edit.settings, edit.startDate, today)}
-        </AppText>
-      )}
+      {!savedList && <NewListHints form={form} />}
     </VStack>
   );
 }

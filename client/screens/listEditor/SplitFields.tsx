@@ -13,7 +13,7 @@ import { HStack } from "@/components/Stack";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useLocale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
-import { changeSplitMode } from "@/domain/forms/splitDraft";
+import { changeSplitMode, type SplitDraft } from "@/domain/forms/splitDraft";
 import { PART_LABELS } from "@/domain/parts";
 import { PARTS } from "@/domain/schemas/entry";
 import { useIsCompact } from "@/hooks/useIsCompact";
@@ -84,6 +84,11 @@ export function SplitFields({ form }: { form: ListForm }): ReactElement {
   const { allowanceMinor } = edit.settings;
   const isStacked = useIsCompact() || formatAmount(allowanceMinor).length > MAX_SIDE_BY_SIDE_LENGTH;
 
+  function selectMode(mode: SplitDraft["mode"]): void {
+    const context = { allowanceMinor, currency: draft.currency, locale };
+    updateDraft({ split: changeSplitMode(draft.split, mode, context) });
+  }
+
   return (
     <>
       <HStack wrap gap="sm" justify="space-between">
@@ -93,15 +98,7 @@ export function SplitFields({ form }: { form: ListForm }): ReactElement {
             accessibilityLabel="Split by"
             options={MODE_OPTIONS}
             value={draft.split.mode}
-            onChange={(mode) =>
-              updateDraft({
-                split: changeSplitMode(draft.split, mode, {
-                  allowanceMinor,
-                  currency: draft.currency,
-                  locale,
-                }),
-              })
-            }
+            onChange={selectMode}
           />
         </View>
       </HStack>

@@ -13,40 +13,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { ScreenBody } from "@/components/ScreenBody";
-import { HStack, VStack } from "@/components/Stack";
-import { RADIUS, SPACING } from "@/constants/layout";
+import { VStack } from "@/components/Stack";
+import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useChangeSettings } from "@/hooks/useSettings";
 import type { RootStackScreenProps } from "@/navigation/routes";
 
 import { OnboardingPage } from "./OnboardingPage";
 import { ONBOARDING_PAGES } from "./onboardingPages";
+import { PageDots } from "./PageDots";
 import { RestoreButton } from "../backup/RestoreButton";
-
-function PageDots({ pageIndex }: { pageIndex: number }): ReactElement {
-  const theme = useTheme();
-
-  return (
-    <HStack
-      gap="xs"
-      justify="center"
-      accessible
-      role="img"
-      aria-label={`Page ${pageIndex + 1} of ${ONBOARDING_PAGES.length}`}
-    >
-      {ONBOARDING_PAGES.map(({ label }, index) => (
-        <View
-          key={label}
-          style={[
-            styles.dot,
-            index === pageIndex && styles.currentDot,
-            { backgroundColor: index === pageIndex ? theme.accent : theme.border },
-          ]}
-        />
-      ))}
-    </HStack>
-  );
-}
 
 export function OnboardingScreen({ navigation }: RootStackScreenProps<"Onboarding">): ReactElement {
   const theme = useTheme();
@@ -124,6 +100,4 @@ const styles = StyleSheet.create({
   page: { maxHeight: "100%" },
   pageContent: { flex: 1, paddingBottom: 0 },
   skip: { position: "absolute", right: SPACING.lg },
-  dot: { width: 6, height: 6, borderRadius: RADIUS.pill },
-  currentDot: { width: 20 },
 });

@@ -1,62 +1,21 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Accent, Headline } from "@/components/Headline";
-import { HeroScreen } from "@/components/HeroScreen";
-import { IconButton } from "@/components/IconButton";
+import { Accent } from "@/components/Headline";
 import { Notice } from "@/components/Notice";
-import { VStack } from "@/components/Stack";
 import { useServices } from "@/context/ServicesContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { usePlus } from "@/hooks/usePlus";
 
 import { FeatureList } from "./FeatureList";
+import { PaywallLayout } from "./PaywallLayout";
 import { PaywallLinks } from "./PaywallLinks";
 import { formatPlanPrice, PlanPicker } from "./PlanPicker";
 import { useProducts } from "./useProducts";
 import { usePurchaseActions } from "./usePurchaseActions";
-
-interface PaywallLayoutProps {
-  headline: ReactNode;
-  subtitle: string;
-  footer: ReactNode;
-  children: ReactNode;
-}
-
-function PaywallLayout({ headline, subtitle, footer, children }: PaywallLayoutProps): ReactElement {
-  const navigation = useNavigation();
-
-  return (
-    <HeroScreen
-      mascot={{ hasCoinAbove: true, isAnimated: useIsFocused() }}
-      bannerRatio={0.15}
-      bannerAction={
-        <IconButton
-          icon="x"
-          variant="surface"
-          accessibilityLabel="Close"
-          onPress={() => navigation.goBack()}
-        />
-      }
-      gap="md"
-      footer={footer}
-    >
-      <VStack gap="xs">
-        <AppText variant="label" color="accent" align="center">
-          Tuckjar Plus
-        </AppText>
-        <Headline align="center">{headline}</Headline>
-        <AppText variant="caption" color="textSecondary" align="center" maxScale={1.4}>
-          {subtitle}
-        </AppText>
-      </VStack>
-      {children}
-    </HeroScreen>
-  );
-}
 
 function PlusOffer(): ReactElement {
   const { storeName } = useServices().billing;

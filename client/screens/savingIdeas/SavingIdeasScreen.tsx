@@ -21,6 +21,53 @@ import { useIsCompact } from "@/hooks/useIsCompact";
 
 import { GUIDE_CARD_MARGIN, GuideCard } from "./GuideCard";
 
+function TopicChips({
+  selectedTopic,
+  onChange,
+}: {
+  selectedTopic: Topic | null;
+  onChange: (topic: Topic | null) => void;
+}): ReactElement {
+  return (
+    <ChipScroller>
+      <Chip label="All" isSelected={selectedTopic === null} onPress={() => onChange(null)} />
+      {TOPICS.map((topic) => (
+        <Chip
+          key={topic}
+          label={TOPIC_LABELS[topic]}
+          isSelected={topic === selectedTopic}
+          onPress={() => onChange(topic === selectedTopic ? null : topic)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}
+
+function NoMatchesState({
+  selectedTopic,
+  onReset,
+}: {
+  selectedTopic: Topic | null;
+  onReset: () => void;
+}): ReactElement {
+  return (
+    <EmptyState
+      title={
+        <>
+          Nothing <Accent>matches that</Accent>.
+        </>
+      }
+      message={
+        selectedTopic
+          ? `Not in ${TOPIC_LABELS[selectedTopic]}, anyway. Try another topic or another word.`
+          : "Try another word, like “snack” or “sale.”"
+      }
+    >
+      <Button label="Show all ideas" variant="secondary" onPress={onReset} />
+    </EmptyState>
+  );
+}
+
 export function SavingIdeasScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const columnCount = useIsCompact() ? 1 : 2;
@@ -41,39 +88,8 @@ export function SavingIdeasScreen(): ReactElement {
         Thirty ways to <Accent>keep more</Accent>.
       </Headline>
       <SearchField placeholder="Search ideas" value={query} onChangeText={setQuery} />
-      <ChipScroller>
-        <Chip
-          label="All"
-          isSelected={selectedTopic === null}
-          onPress={() => setSelectedTopic(null)}
-        />
-        {TOPICS.map((topic) => (
-          <Chip
-            key={topic}
-            label={TOPIC_LABELS[topic]}
-            isSelected={topic === selectedTopic}
-            onPress={() => setSelectedTopic(topic === selectedTopic ? null : topic)}
-          />
-        ))}
-      </ChipScroller>
+      <TopicChips selectedTopic={selectedTopic} onChange={setSelectedTopic} />
     </VStack>
-  );
-
-  const emptyState = (
-    <EmptyState
-      title={
-        <>
-          Nothing <Accent>matches that</Accent>.
-        </>
-      }
-      message={
-        selectedTopic
-          ? `Not in ${TOPIC_LABELS[selectedTopic]}, anyway. Try another topic or another word.`
-          : "Try another word, like “snack” or “sale.”"
-      }
-    >
-      <Button label="Show all ideas" variant="secondary" onPress={clearFilters} />
-    </EmptyState>
   );
 
   return (
@@ -85,7 +101,7 @@ export function SavingIdeasScreen(): ReactElement {
         keyExtractor={(guide) => guide.id}
         renderItem={({ item }) => <GuideCard guide={item} progress={progressById.get(item.id)} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<NoMatchesState selectedTopic={selectedTopic} onReset={clearFilters} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
