@@ -1,5 +1,5 @@
-// Renders the app icons from the mascot. Run with `npx tsx scripts/generateIcons.ts`.
-import { chromium } from "@playwright/test";
+// Renders the app icons from the mascot. Run with `npm run generate:images`.
+import type { Page } from "@playwright/test";
 import path from "node:path";
 
 import { JAR_BODY_PATH } from "@/illustrations/drawings/jarParts";
@@ -7,9 +7,10 @@ import { drawMascot } from "@/illustrations/drawings/mascot";
 import { drawStroke } from "@/illustrations/drawings/primitives";
 import { buildSvgDocument } from "@/illustrations/svgDocument";
 
-import { getChromiumPath } from "./chromium";
+import { runWithPage } from "./chromium";
+import { PROJECT_ROOT } from "./project";
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "..", "assets", "images");
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "assets/images");
 
 /** Keeps the mascot inside Android's safe zone, a 66 dp circle on a 108 dp layer. */
 const ADAPTIVE_ICON_SCALE = 0.56;
@@ -64,21 +65,12 @@ function scaleMarkup(markup: string, scale: number): string {
   return `<g transform="translate(60 60) scale(${scale}) translate(-60 -56)">${markup}</g>`;
 }
 
-async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: getChromiumPath() });
-  try {
-    const page = await browser.newPage();
-    for (const { fileName, size, markup } of ICONS) {
-      await page.setViewportSize({ width: size, height: size });
-      await page.setContent(`<body style="margin: 0">${buildSvgDocument(markup)}</body>`);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
-    }
-  } finally {
-    await browser.close();
+async function generateIcons(page: Page): Promise<void> {
+  for (const { fileName, size, markup } of ICONS) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.setContent(`<body style="margin: 0">${buildSvgDocument(markup)}</body>`);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
   }
 }
 
-generateIcons().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+void runWithPage({}, generateIcons);

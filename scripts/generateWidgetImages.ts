@@ -1,11 +1,11 @@
-// Renders the iOS widgets' asset catalog. Run with `npx tsx scripts/generateWidgetImages.ts`.
-import { chromium } from "@playwright/test";
+// Renders the iOS widgets' asset catalog. Run with `npm run generate:images`.
+import type { Page } from "@playwright/test";
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { buildWidgetImageSvg, WIDGET_IMAGE_NAMES } from "@/widgets/widgetImages";
 
-import { getChromiumPath } from "./chromium";
+import { runWithPage } from "./chromium";
 import { PROJECT_ROOT } from "./project";
 
 const CATALOG_DIRECTORY = path.join(PROJECT_ROOT, "targets/widgets/Assets.xcassets");
@@ -18,22 +18,16 @@ function writeContents(directory: string, contents: object): void {
   writeFileSync(path.join(directory, "Contents.json"), `${json}\n`);
 }
 
-async function generateWidgetImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: getChromiumPath() });
-  try {
-    const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
-    rmSync(CATALOG_DIRECTORY, { recursive: true, force: true });
-    writeContents(CATALOG_DIRECTORY, {});
-    for (const imageName of WIDGET_IMAGE_NAMES) {
-      const directory = path.join(CATALOG_DIRECTORY, `${imageName}.imageset`);
-      const filename = `${imageName}.png`;
-      writeContents(directory, { images: [{ filename, idiom: "universal" }] });
-      await page.setContent(`<body style="margin: 0">${buildWidgetImageSvg(imageName)}</body>`);
-      await page.screenshot({ path: path.join(directory, filename) });
-    }
-  } finally {
-    await browser.close();
+async function generateWidgetImages(page: Page): Promise<void> {
+  rmSync(CATALOG_DIRECTORY, { recursive: true, force: true });
+  writeContents(CATALOG_DIRECTORY, {});
+  for (const imageName of WIDGET_IMAGE_NAMES) {
+    const directory = path.join(CATALOG_DIRECTORY, `${imageName}.imageset`);
+    const filename = `${imageName}.png`;
+    writeContents(directory, { images: [{ filename, idiom: "universal" }] });
+    await page.setContent(`<body style="margin: 0">${buildWidgetImageSvg(imageName)}</body>`);
+    await page.screenshot({ path: path.join(directory, filename) });
   }
 }
 
-void generateWidgetImages();
+void runWithPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } }, generateWidgetImages);

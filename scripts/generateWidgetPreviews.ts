@@ -1,14 +1,19 @@
 // Renders the pictures of Android's widget picker from the real widgets.
-// Run `npm run build:preview`, then `npx tsx scripts/generateWidgetPreviews.ts build/web`.
-import { chromium, type Page } from "@playwright/test";
+// Run with `npm run generate:images`.
+import type { Page } from "@playwright/test";
 import path from "node:path";
 
-import { getChromiumPath } from "./chromium";
+import { runWithPage } from "./chromium";
 import { PROJECT_ROOT } from "./project";
 import { LIST_ID } from "../dev/samples/builders";
 import { AppDriver } from "../e2e/support/AppDriver";
 import { getWidget, showLauncher } from "../e2e/support/launcher";
 
+const PAGE_OPTIONS = {
+  baseURL: "http://localhost",
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 3,
+};
 const PREVIEWS = [
   { widgetId: 1, fileName: "widget-list-preview.png" },
   { widgetId: 4, fileName: "widget-quote-preview.png" },
@@ -27,29 +32,19 @@ async function serveBuild(page: Page, buildDirectory: string): Promise<void> {
   });
 }
 
-async function generateWidgetPreviews(buildDirectory: string): Promise<void> {
-  const browser = await chromium.launch({ executablePath: getChromiumPath() });
-  try {
-    const page = await browser.newPage({
-      baseURL: "http://localhost",
-      viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 3,
-    });
-    await serveBuild(page, buildDirectory);
-    const app = new AppDriver(page);
-    await app.launch({ sample: "Typical" });
-    await showLauncher(app, [LIST_ID]);
+async function generateWidgetPreviews(page: Page, buildDirectory: string): Promise<void> {
+  await serveBuild(page, buildDirectory);
+  const app = new AppDriver(page);
+  await app.launch({ sample: "Typical" });
+  await showLauncher(app, [LIST_ID]);
 
-    for (const { widgetId, fileName } of PREVIEWS) {
-      await getWidget(app, widgetId).screenshot({
-        path: path.join(PROJECT_ROOT, "assets/images", fileName),
-        style: HIDE_WALLPAPER_STYLE,
-        omitBackground: true,
-      });
-    }
-  } finally {
-    await browser.close();
+  for (const { widgetId, fileName } of PREVIEWS) {
+    await getWidget(app, widgetId).screenshot({
+      path: path.join(PROJECT_ROOT, "assets/images", fileName),
+      style: HIDE_WALLPAPER_STYLE,
+      omitBackground: true,
+    });
   }
 }
 
-void generateWidgetPreviews(process.argv[2]);
+void runWithPage(PAGE_OPTIONS, (page) => generateWidgetPreviews(page, process.argv[2]));
