@@ -1,10 +1,21 @@
+import fc from "fast-check";
+
+import { listArbitrary, PROPERTY_OPTIONS } from "@test/arbitraries";
 import { buildList } from "@test/builders";
 import { editList, MONTHLY_80 } from "@test/listEdits";
 
 import { getAllowanceResumeDate } from "./allowancePause";
 import { archiveList, unarchiveList } from "./archive";
+import { addDays } from "./dates";
 import { getListSummary } from "./ledger";
-import { cancelPendingChange, enableCarryOver, getPendingChange } from "./listChanges";
+import {
+  applySettingsEdit,
+  cancelPendingChange,
+  enableCarryOver,
+  getPendingChange,
+  getTimingChoice,
+} from "./listChanges";
+import { listPeriodRanges } from "./periods";
 import type { MoneyList } from "./schemas/list";
 
 describe("the allowance pause after unarchiving", () => {
@@ -90,5 +101,63 @@ describe("unarchiving with a pending change", () => {
     const unarchivedList = unarchiveList(archiveList(list, "2027-01-13"), "2027-02-03");
 
     expect(getAllowanceResumeDate(unarchivedList, "2027-02-03")).toBe("2027-02-08");
+  });
+});
+
+describe("any list that was archived after any edit", () => {
+  const scenarioArbitrary = fc
+    .record({
+      initialList: listArbitrary,
+      settings: listArbitrary,
+      ageInDays: fc.nat(60),
+      optionIndex: fc.nat(5),
+      archivedDayCount: fc.nat(60),
+    })
+    .map(({ initialList, settings, ageInDays, optionIndex, archivedDayCount }) => {
+      const archivedDate = addDays(initialList.startDate, ageInDays);
+      const edit = { settings, startDate: initialList.startDate };
+      const options = getTimingChoice(initialList, edit, archivedDate)?.options ?? ["now"];
+      const timing = options[optionIndex % options.length];
+      const list = applySettingsEdit(initialList, edit, timing, archivedDate);
+      const today = addDays(archivedDate, archivedDayCount);
+      return {
+        list,
+        archivedDate,
+        today,
+        unarchivedList: unarchiveList(archiveList(list, archivedDate), today),
+      };
+    });
+
+  function listAllowances(list: MoneyList, endDate: string) {
+    return listPeriodRanges(list, { startDate: list.startDate, endDate })
+      .map(({ startDate, settings }) => ({ date: startDate, amountMinor: settings.allowanceMinor }))
+      .filter(({ amountMinor }) => amountMinor > 0);
+  }
+
+  it("loses exactly the allowances that were due while it was archived", () => {
+    fc.assert(
+      fc.property(scenarioArbitrary, ({ list, archivedDate, today, unarchivedList }) => {
+        const endDate = addDays(today, 400);
+
+        expect(listAllowances(unarchivedList, endDate)).toEqual(
+          listAllowances(list, endDate).filter(({ date }) => date <= archivedDate || date > today),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("keeps its allowances up to today through an edit during the pause", () => {
+    fc.assert(
+      fc.property(scenarioArbitrary, listArbitrary, ({ today, unarchivedList }, settings) => {
+        fc.pre(getAllowanceResumeDate(unarchivedList, today) !== null);
+        const edit = { settings, startDate: unarchivedList.startDate };
+
+        const editedList = applySettingsEdit(unarchivedList, edit, "now", today);
+
+        expect(listAllowances(editedList, today)).toEqual(listAllowances(unarchivedList, today));
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 });
