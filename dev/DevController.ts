@@ -32,6 +32,8 @@ interface DevHost {
 
 export type AppPresence = "foreground" | "background" | "terminated";
 
+const BACKGROUND_DURATION_MS = 500;
+
 /** The operations of the dev panel. In a browser, end-to-end tests reach them as `window.devController`. */
 export class DevController {
   readonly navigationRef = navigationRef;
@@ -70,7 +72,10 @@ export class DevController {
 
   simulateLeaveAndReturn(): void {
     this.environment.fakes.appLifecycle.setState("background");
-    setTimeout(() => this.environment.fakes.appLifecycle.setState("active"), 500);
+    setTimeout(
+      () => this.environment.fakes.appLifecycle.setState("active"),
+      BACKGROUND_DURATION_MS,
+    );
   }
 
   showLauncher(): void {

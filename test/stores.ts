@@ -1,13 +1,18 @@
 import type { Journal } from "@/domain/schemas/journal";
-import type { Settings } from "@/domain/schemas/settings";
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/schemas/settings";
 import { journalReplaced } from "@/store/actions";
 import { commitActions, openJournalStore } from "@/store/journalStore";
 import type { Migration } from "@/store/persistence/migrations";
+import { buildState } from "@/store/rootReducer";
 import { selectJournal } from "@/store/selectors";
 import { settingsChanged } from "@/store/slices/settings";
 
 import { buildJournal } from "./builders";
 import { MockStorage, type StoragePlatform } from "./MockStorage";
+
+export function buildRootState(journal: Partial<Journal>, settings: Partial<Settings> = {}) {
+  return buildState(buildJournal(journal), { ...DEFAULT_SETTINGS, ...settings });
+}
 
 /** Returns storage that holds a committed journal. */
 export async function createSeededStorage(

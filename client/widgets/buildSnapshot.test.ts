@@ -10,7 +10,8 @@ import {
   SECOND_LIST_ID,
   US_LOCALE,
 } from "@test/builders";
-import { buildSnapshot, buildState, SUNDAY, WIDGET_JOURNAL } from "@test/widgets";
+import { buildRootState } from "@test/stores";
+import { buildSnapshot, SUNDAY, WIDGET_JOURNAL } from "@test/widgets";
 
 import { buildWidgetSnapshot } from "./buildSnapshot";
 
@@ -30,7 +31,9 @@ it("formats the figures after the next reset", () => {
 });
 
 it("uses the region's separators and symbol position", () => {
-  const state = buildState({ lists: [buildList({ currency: "EUR", allowanceMinor: 123_450 })] });
+  const state = buildRootState({
+    lists: [buildList({ currency: "EUR", allowanceMinor: 123_450 })],
+  });
 
   const { balance } = buildWidgetSnapshot(state, SUNDAY, GERMAN_LOCALE).lists[0].days[1];
 
@@ -66,7 +69,7 @@ it("has the app's quote for each day of the coming year", () => {
 });
 
 it("recomputes only the list that changed", () => {
-  const state = buildState({ lists: [buildList(), buildList({ id: SECOND_LIST_ID })] });
+  const state = buildRootState({ lists: [buildList(), buildList({ id: SECOND_LIST_ID })] });
   const nextState = rootReducer(state, entrySaved(buildPurchase()));
 
   const { lists } = buildWidgetSnapshot(state, SUNDAY, US_LOCALE);

@@ -1,3 +1,5 @@
+import { EMPTY_JOURNAL } from "@/domain/backup/collections";
+import { createEntry } from "@/domain/entries";
 import type { Locale } from "@/domain/locale";
 import type { Bill } from "@/domain/schemas/bill";
 import type { Entry } from "@/domain/schemas/entry";
@@ -6,7 +8,6 @@ import type { Jar } from "@/domain/schemas/jar";
 import type { Journal } from "@/domain/schemas/journal";
 import type { MoneyList } from "@/domain/schemas/list";
 import type { ContentProgress } from "@/domain/schemas/progress";
-import { DEFAULT_PREFERENCES } from "@/domain/schemas/settings";
 
 /** Returns a deterministic UUID. */
 export function buildId(sequenceNumber: number): string {
@@ -77,25 +78,15 @@ export function buildList(overrides: Partial<MoneyList> = {}): MoneyList {
 /** Each call returns a new `id` and a later `createdAt`. */
 export function buildPurchase(overrides: Partial<Entry> = {}): Entry {
   lastSequenceNumber += 1;
-  return {
+  return createEntry({
     id: buildId(lastSequenceNumber),
     listId: LIST_ID,
     type: "purchase",
     amountMinor: 100,
     date: "2027-01-05",
-    part: null,
-    jarId: null,
-    fromJarId: null,
-    toJarId: null,
-    allocations: null,
-    isAdjustment: false,
-    billId: null,
-    billDueDate: null,
-    note: "",
-    photoRefs: [],
     createdAt: new Date(Date.parse(CREATED_AT) + lastSequenceNumber).toISOString(),
     ...overrides,
-  };
+  });
 }
 
 export function buildTopUp(overrides: Partial<Entry> = {}): Entry {
@@ -177,15 +168,5 @@ export function buildProgress(overrides: Partial<ContentProgress> = {}): Content
 }
 
 export function buildJournal(overrides: Partial<Journal> = {}): Journal {
-  return {
-    lists: [],
-    entries: [],
-    jars: [],
-    goals: [],
-    contributions: [],
-    bills: [],
-    progress: [],
-    preferences: DEFAULT_PREFERENCES,
-    ...overrides,
-  };
+  return { ...EMPTY_JOURNAL, ...overrides };
 }

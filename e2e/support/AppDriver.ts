@@ -103,11 +103,6 @@ export class AppDriver {
     await this.press(...[...text].map((key) => (key === "." ? "Decimal point" : key)));
   }
 
-  async pickDate(date: string) {
-    await this.fillField("Pick a date", date);
-    await this.press("Done");
-  }
-
   async expectText(text: Name) {
     await expect(this.getText(text).first()).toBeVisible();
   }
