@@ -1,6 +1,6 @@
 import { BILL_ID, buildBill, buildId, buildList } from "@test/builders";
 
-import { getBillPlan } from "./billPlan";
+import { getBillPlan, listUpcomingOccurrences } from "./billPlan";
 import { sumOccurrencesByCurrency } from "./bills";
 
 const TODAY = "2027-01-14";
@@ -40,4 +40,15 @@ it("totals overdue and coming payments per currency", () => {
     { currency: "USD", totalMinor: 3000 },
     { currency: "JPY", totalMinor: 300 },
   ]);
+});
+
+it("lists an overdue bill at its next date among the upcoming occurrences", () => {
+  const bills = [
+    buildBill({ id: buildId(32), dueDay: 9, firstDueDate: "2027-01-09" }),
+    buildBill(),
+  ];
+
+  const occurrences = listUpcomingOccurrences(getBillPlan(bills, [], NO_PAYMENTS, TODAY), TODAY);
+
+  expect(occurrences.map(({ dueDate }) => dueDate)).toEqual(["2027-01-16", "2027-02-09"]);
 });

@@ -1,10 +1,12 @@
 import {
+  compareOccurrences,
+  getNextDueDate,
   listOutstandingOccurrences,
   listPayableOccurrences,
   type BillOccurrence,
   type PaidDueDates,
 } from "./bills";
-import { addDays, DAYS_PER_WEEK, type IsoDate } from "./dates";
+import { addDays, DAYS_PER_WEEK, getLaterDate, type IsoDate } from "./dates";
 import type { Bill } from "./schemas/bill";
 import type { MoneyList } from "./schemas/list";
 
@@ -41,4 +43,14 @@ export function getBillPlan(
     inactive: listPayableOccurrences(inactiveBills, paidDueDates, today),
     outstanding: listOutstandingOccurrences(activeBills, paidDueDates, today, endDate),
   };
+}
+
+/** Returns each active bill's first unpaid occurrence on or after `today`, earliest first. */
+export function listUpcomingOccurrences(plan: BillPlan, today: IsoDate): BillOccurrence[] {
+  return [...plan.dueSoon, ...plan.dueLater]
+    .map(({ bill, dueDate }) => ({
+      bill,
+      dueDate: getNextDueDate(bill, getLaterDate(dueDate, today)),
+    }))
+    .sort(compareOccurrences);
 }

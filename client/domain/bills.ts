@@ -82,7 +82,7 @@ export function getPayableDueDate(bill: Bill, paidDueDates: PaidDueDates, today:
   return dueDate;
 }
 
-function compareOccurrences(first: BillOccurrence, second: BillOccurrence): number {
+export function compareOccurrences(first: BillOccurrence, second: BillOccurrence): number {
   return getDayOffset(second.dueDate, first.dueDate);
 }
 

@@ -22,3 +22,11 @@ it("figures each part from its split amount and this period's entries", () => {
 it("reports the opening amount and entries without a part as unassigned", () => {
   expect(getPartBreakdown(period, entries).unassignedMinor).toBe(800);
 });
+
+it("totals the entries without a part apart from the opening amount and adjustments", () => {
+  const allEntries = [...entries, buildPurchase({ date: "2027-01-13", isAdjustment: true })];
+
+  const breakdown = getPartBreakdown(getPeriod(buildList(), allEntries, "2027-01-14"), allEntries);
+
+  expect(breakdown.unassignedEntriesMinor).toBe(500);
+});

@@ -21,6 +21,8 @@ export interface PartBreakdown {
   parts: PartBalance[];
   /** The opening amount and the entries without a part. Completes the period's remaining amount. */
   unassignedMinor: number;
+  /** The share of `unassignedMinor` that is neither the opening amount nor an adjustment. */
+  unassignedEntriesMinor: number;
 }
 
 /** Returns the split amounts in `PARTS` order. */
@@ -39,8 +41,11 @@ export function getPartBreakdown(period: Period, entries: readonly Entry[]): Par
       remainingMinor: splitAmounts[index] + sumValues(signedAmounts),
     };
   });
+  const unassignedMinor =
+    period.remainingMinor - sumValues(parts.map((part) => part.remainingMinor));
   return {
     parts,
-    unassignedMinor: period.remainingMinor - sumValues(parts.map((part) => part.remainingMinor)),
+    unassignedMinor,
+    unassignedEntriesMinor: unassignedMinor - period.openingMinor - period.adjustmentMinor,
   };
 }

@@ -9,9 +9,7 @@ import { Accent, Headline } from "@/components/Headline";
 import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { useToday } from "@/context/TodayContext";
-import { getBillPlan, type BillPlan } from "@/domain/billPlan";
-import { getNextDueDate, type BillOccurrence } from "@/domain/bills";
-import { getDayOffset, getLaterDate, type IsoDate } from "@/domain/dates";
+import { getBillPlan, listUpcomingOccurrences, type BillPlan } from "@/domain/billPlan";
 import { useBills } from "@/hooks/useBills";
 import { useArchivedLists } from "@/hooks/useLists";
 import { usePlus } from "@/hooks/usePlus";
@@ -41,16 +39,6 @@ function NoBillsState(): ReactElement {
       message="Add anything you pay again and again, like phone credit or a game pass."
     />
   );
-}
-
-/** Returns each active bill's first unpaid occurrence on or after `today`, earliest first. */
-function listUpcomingOccurrences(plan: BillPlan, today: IsoDate): BillOccurrence[] {
-  return [...plan.dueSoon, ...plan.dueLater]
-    .map(({ bill, dueDate }) => ({
-      bill,
-      dueDate: getNextDueDate(bill, getLaterDate(dueDate, today)),
-    }))
-    .sort((first, second) => getDayOffset(second.dueDate, first.dueDate));
 }
 
 /** Shows no overdue dates, because they cannot be recorded or skipped without Plus. */

@@ -19,14 +19,14 @@ interface PartBarsProps {
 }
 
 function describeUnassigned(
-  unassignedMinor: number,
+  unassignedEntriesMinor: number,
   period: Period,
   { formatAmount }: MoneyFormat,
 ): string {
   const { openingMinor, adjustmentMinor, settings } = period;
   const sources: [amountMinor: number, name: string][] = [
     [openingMinor, getPeriodLabels(settings.interval).previous],
-    [unassignedMinor - openingMinor - adjustmentMinor, "entries with no part"],
+    [unassignedEntriesMinor, "entries with no part"],
     [adjustmentMinor, "matching your wallet"],
   ];
   const phrases = sources
@@ -42,7 +42,10 @@ export function PartBars({ period, periodEntries, currency }: PartBarsProps): Re
   const theme = useTheme();
   const moneyFormat = useMoneyFormat(currency);
   const { formatAmount, formatBalance } = moneyFormat;
-  const { parts, unassignedMinor } = getPartBreakdown(period, periodEntries);
+  const { parts, unassignedMinor, unassignedEntriesMinor } = getPartBreakdown(
+    period,
+    periodEntries,
+  );
 
   if (parts.every((part) => part.availableMinor === 0 && part.remainingMinor === 0)) return null;
   return (
@@ -58,7 +61,7 @@ export function PartBars({ period, periodEntries, currency }: PartBarsProps): Re
       ))}
       {unassignedMinor !== 0 && (
         <AppText variant="caption" color="textSecondary">
-          {describeUnassigned(unassignedMinor, period, moneyFormat)}
+          {describeUnassigned(unassignedEntriesMinor, period, moneyFormat)}
         </AppText>
       )}
     </Card>
