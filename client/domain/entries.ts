@@ -22,6 +22,11 @@ export function createEntry(fields: RequiredEntryFields & Partial<Entry>): Entry
   };
 }
 
+/** An upward adjustment has the type of a top-up, but counts in no top-up total. */
+export function isCountedTopUp(entry: Entry): boolean {
+  return entry.type === "topup" && !entry.isAdjustment;
+}
+
 /** Returns the entry's signed effect on its list's remaining amount. */
 export function getSignedAmount({
   type,

@@ -1,6 +1,6 @@
 import { divideFloor, getFillRatio, sumValues } from "./arithmetic";
 import { countDays, getEarlierDate, getLaterDate, type DateRange, type IsoDate } from "./dates";
-import { getSignedAmount } from "./entries";
+import { getSignedAmount, isCountedTopUp } from "./entries";
 import { countStartedPeriods, getPeriodRange, getSettingsRanges } from "./periods";
 import type { Entry } from "./schemas/entry";
 import type { ListSettings, MoneyList } from "./schemas/list";
@@ -77,7 +77,7 @@ export function getPeriod(list: MoneyList, entries: readonly Entry[], date: IsoD
     else periodEntries.push(entry);
   }
 
-  const topUps = periodEntries.filter((entry) => entry.type === "topup" && !entry.isAdjustment);
+  const topUps = periodEntries.filter(isCountedTopUp);
   const adjustments = periodEntries.filter((entry) => entry.isAdjustment);
   const topUpMinor = sumValues(topUps.map(getSignedAmount));
   const adjustmentMinor = sumValues(adjustments.map(getSignedAmount));
@@ -97,7 +97,7 @@ export function getPeriod(list: MoneyList, entries: readonly Entry[], date: IsoD
 }
 
 /** Returns `remainingMinor / remainingDayCount`, rounded toward negative infinity. */
-export function getDailyAmount(remainingMinor: number, remainingDayCount: number): number {
+function getDailyAmount(remainingMinor: number, remainingDayCount: number): number {
   return divideFloor(remainingMinor, Math.max(remainingDayCount, 1));
 }
 

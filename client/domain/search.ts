@@ -1,4 +1,5 @@
 import { isInRange, type DateRange } from "./dates";
+import { isCountedTopUp } from "./entries";
 import { parseAmount } from "./money";
 import type { Entry, EntryType, Part } from "./schemas/entry";
 import { normalizeSearchText } from "./searchText";
@@ -68,7 +69,7 @@ export function getEntryTotals(entries: readonly Entry[]): EntryTotals {
   for (const entry of entries) {
     if (isSpending(entry)) totals.spentMinor += entry.amountMinor;
     else if (entry.type === "transfer") totals.transferredMinor += entry.amountMinor;
-    else if (entry.type === "topup" && !entry.isAdjustment) totals.topUpMinor += entry.amountMinor;
+    else if (isCountedTopUp(entry)) totals.topUpMinor += entry.amountMinor;
   }
   return totals;
 }

@@ -2,6 +2,7 @@ import type { Theme } from "@/constants/theme";
 
 import { sumValues } from "../arithmetic";
 import { getWeekday, isInRange } from "../dates";
+import { isCountedTopUp } from "../entries";
 import { formatWeekday } from "../format/dateFormat";
 import { formatAmount } from "../format/moneyFormat";
 import { formatCount } from "../format/text";
@@ -43,7 +44,7 @@ function describeIncome(
   const periods = listPeriodRanges(list, range).filter(({ startDate }) =>
     isInRange(startDate, range),
   );
-  const topUps = entries.filter((entry) => entry.type === "topup" && !entry.isAdjustment);
+  const topUps = entries.filter(isCountedTopUp);
   const sources = [
     {
       name: "allowance",
