@@ -142,7 +142,7 @@ it("keeps a temporarily unreadable journal when the overwrite fails", async () =
 
   await expect(
     store.dispatch(commitActions([journalReplaced(buildJournal())], { overwriteUnreadable: true })),
-  ).rejects.toThrow();
+  ).rejects.toThrow("Injected write error");
 
   expect((await readStoredJournal(storage)).entries).toEqual([purchase]);
 });
@@ -153,7 +153,9 @@ describe("committing", () => {
     const store = await openJournalStore(storage);
     storage.failsWrites = true;
 
-    await expect(store.dispatch(commitActions([entrySaved(buildPurchase())]))).rejects.toThrow();
+    await expect(store.dispatch(commitActions([entrySaved(buildPurchase())]))).rejects.toThrow(
+      "Injected write error",
+    );
 
     expect(selectListEntries(store.getState(), LIST_ID)).toEqual([purchase]);
   });
@@ -177,7 +179,7 @@ describe("committing", () => {
 
     await expect(
       store.dispatch(commitActions([entrySaved(buildPurchase({ amountMinor: 1.5 }))])),
-    ).rejects.toThrow();
+    ).rejects.toThrow("amountMinor");
 
     expect((await readStoredJournal(storage)).entries).toEqual([purchase]);
   });

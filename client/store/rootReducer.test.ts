@@ -1,7 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import type { Journal } from "@/domain/schemas/journal";
-import { DEFAULT_SETTINGS } from "@/domain/schemas/settings";
 import {
   BILL_ID,
   buildBill,
@@ -15,9 +14,10 @@ import {
   LIST_ID,
   SECOND_LIST_ID,
 } from "@test/builders";
+import { buildRootState } from "@test/stores";
 
 import { goalDeleted, journalReplaced, listDeleted } from "./actions";
-import { buildState, rootReducer } from "./rootReducer";
+import { rootReducer } from "./rootReducer";
 import { selectActiveLists, selectJournal, selectListEntries } from "./selectors";
 import { billDeleted } from "./slices/bills";
 import { entryDeleted, entrySaved } from "./slices/entries";
@@ -26,10 +26,7 @@ import { settingsChanged } from "./slices/settings";
 const purchase = buildPurchase();
 
 function applyActions(journal: Partial<Journal>, ...actions: UnknownAction[]) {
-  return actions.reduce(
-    rootReducer,
-    buildState(buildJournal({ lists: [buildList()], ...journal }), DEFAULT_SETTINGS),
-  );
+  return actions.reduce(rootReducer, buildRootState({ lists: [buildList()], ...journal }));
 }
 
 it("stores an entry once when it is saved twice", () => {
