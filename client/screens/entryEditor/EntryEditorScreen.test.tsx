@@ -5,6 +5,7 @@ import {
   buildTransfer,
   LIST_ID,
   SAVE_JAR_ID,
+  SPEND_JAR_ID,
 } from "@test/builders";
 import { expectText, fillField, getControl, pickDate, press, typeAmount } from "@test/interactions";
 import { renderApp, type RenderOptions } from "@test/renderApp";
@@ -195,7 +196,9 @@ describe("with jars", () => {
 
     await press("Save purchase");
 
-    expect((await app.readJournal()).entries).toHaveLength(1);
+    expect((await app.readJournal()).entries).toMatchObject([
+      { amountMinor: 1100, jarId: SPEND_JAR_ID },
+    ]);
   });
 
   it("shares a top-up across the jars", async () => {

@@ -56,7 +56,7 @@ it("refuses a withdrawal above the total", async () => {
   await press("Take out of goal");
 
   expectText("This goal only has $45.00.");
-  expect((await app.readJournal()).contributions).toHaveLength(1);
+  expect((await app.readJournal()).contributions).toEqual([deposit]);
 });
 
 it("corrects a past contribution", async () => {
@@ -82,7 +82,10 @@ it("refuses to delete a deposit that a withdrawal depends on", async () => {
   expectText(/^You already took \$10.00 of this out\./);
   await press("OK");
 
-  expect((await app.readJournal()).contributions).toHaveLength(2);
+  expect((await app.readJournal()).contributions).toMatchObject([
+    { amountMinor: 4500 },
+    { amountMinor: -1000 },
+  ]);
 });
 
 it("deletes a goal with its contributions", async () => {

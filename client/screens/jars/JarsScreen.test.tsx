@@ -24,7 +24,7 @@ function expectJar(label: string) {
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 }
 
-it("starts a five-jar plan from the first state", async () => {
+it("starts a five-jar plan from the introduction", async () => {
   await openJars({ jarPlan: "none" });
 
   await press(/^Five jars/, "Save jars");
@@ -78,7 +78,7 @@ it("enables carry-over together with a plan", async () => {
   expect((await app.readJournal()).lists).toMatchObject([{ jarPlan: "three", carryOver: true }]);
 });
 
-it("returns to the first state when the plan is turned off", async () => {
+it("returns to the introduction when the plan is turned off", async () => {
   await openJars();
 
   await press("Edit jars", "Turn jars off", "Turn off");

@@ -80,19 +80,29 @@ describe("an existing list", () => {
     expectText("$45.00");
   });
 
-  it("shows a pending change and cancels it", async () => {
+  async function openWithPendingRaise() {
     const app = await openEditor();
     await fillField("Allowance", "25");
     await press("Save list", /^From the next allowance/, "Save change");
     await app.navigate("ListEditor", { listId: LIST_ID });
+    return app;
+  }
+
+  it("shows a pending change", async () => {
+    await openWithPendingRaise();
+
     expectText("$25.00 a week");
+  });
+
+  it("cancels a pending change", async () => {
+    const app = await openWithPendingRaise();
 
     await press("Cancel this change");
 
     expect((await app.readJournal()).lists).toEqual([buildList()]);
   });
 
-  it("leaves the list unchanged when the reset preview is cancelled", async () => {
+  it("leaves the list unchanged when the reset preview is canceled", async () => {
     const app = await openEditor();
 
     await press("Wednesday", "Save list", "Cancel");
@@ -101,7 +111,7 @@ describe("an existing list", () => {
     expect((await app.readJournal()).lists).toEqual([buildList()]);
   });
 
-  it("fixes the currency once there is an entry", async () => {
+  it("makes the currency read-only once there is an entry", async () => {
     await openEditor({ entries: [buildPurchase()] });
 
     await press("Currency, USD, fixed");
@@ -120,12 +130,13 @@ describe("an existing list", () => {
     expectText("You have $2.00 a day until Monday.");
   });
 
-  it("archives the list to the foot of Home", async () => {
+  it("moves an archived list to the archived section of Home", async () => {
     await openEditor();
 
     await press("Archive list", "Archive");
 
     expectText("Archived lists");
+    expect(getControl("Pocket money, $40.00")).toBeOnTheScreen();
   });
 
   it("deletes the list with its entries after confirmation", async () => {

@@ -20,7 +20,7 @@ import {
 import { renderApp, type RenderOptions } from "@test/renderApp";
 
 const list = buildList();
-const FIGURE = /\$\d/;
+const AMOUNT_PATTERN = /\$\d/;
 const LOCK_HEADLINE = "Tuckjar is locked.";
 
 async function renderWithLock(authenticationResult: string, options: RenderOptions = {}) {
@@ -48,11 +48,11 @@ async function renderWithLock(authenticationResult: string, options: RenderOptio
 it("opens after one successful prompt at launch", async () => {
   const app = await renderWithLock("success");
 
-  expectText(FIGURE);
+  expectText(AMOUNT_PATTERN);
   expect(app.services.deviceAuthenticator.promptMessages).toEqual(["Unlock Tuckjar"]);
 });
 
-it("shows no figure while the prompt is open", async () => {
+it("shows no amount while the prompt is open", async () => {
   await renderWithLock("success", {
     prepareServices: ({ deviceAuthenticator }) => {
       deviceAuthenticator.authenticate = () => new Promise(() => undefined);
@@ -60,8 +60,8 @@ it("shows no figure while the prompt is open", async () => {
   });
 
   expectText(LOCK_HEADLINE);
-  expectNoText(FIGURE);
-  expect(screen.getAllByText(FIGURE, { includeHiddenElements: true })[0]).not.toBeVisible();
+  expectNoText(AMOUNT_PATTERN);
+  expect(screen.getAllByText(AMOUNT_PATTERN, { includeHiddenElements: true })[0]).not.toBeVisible();
 });
 
 it("unlocks on retry after a canceled prompt", async () => {
@@ -69,7 +69,7 @@ it("unlocks on retry after a canceled prompt", async () => {
 
   await app.unlockApp();
 
-  expectText(FIGURE);
+  expectText(AMOUNT_PATTERN);
 });
 
 it.each([
@@ -79,7 +79,7 @@ it.each([
   await renderWithLock(result);
 
   expectText(expectedMessage);
-  expectNoText(FIGURE);
+  expectNoText(AMOUNT_PATTERN);
 });
 
 it("opens with an explanation and disables the lock when the passcode was removed", async () => {
@@ -114,16 +114,19 @@ it("locks and prompts once on resume", async () => {
 
   await app.resumeLocked();
 
-  expectNoText(FIGURE);
-  expect(app.services.deviceAuthenticator.promptMessages).toHaveLength(2);
+  expectNoText(AMOUNT_PATTERN);
+  expect(app.services.deviceAuthenticator.promptMessages).toEqual([
+    "Unlock Tuckjar",
+    "Unlock Tuckjar",
+  ]);
 });
 
-it("hides the figures in the app switcher", async () => {
+it("hides the amounts in the app switcher", async () => {
   const app = await renderWithLock("success");
 
   await app.setLifecycleState("inactive");
 
-  expectNoText(FIGURE);
+  expectNoText(AMOUNT_PATTERN);
   expect(app.services.screenPrivacy.isEnabled).toBe(true);
 });
 
@@ -133,8 +136,8 @@ it("needs no prompt after the app was only inactive", async () => {
   await app.setLifecycleState("inactive");
   await app.setLifecycleState("active");
 
-  expectText(FIGURE);
-  expect(app.services.deviceAuthenticator.promptMessages).toHaveLength(1);
+  expectText(AMOUNT_PATTERN);
+  expect(app.services.deviceAuthenticator.promptMessages).toEqual(["Unlock Tuckjar"]);
 });
 
 it("never prompts while the lock is off", async () => {
@@ -142,7 +145,7 @@ it("never prompts while the lock is off", async () => {
 
   await app.resumeLocked();
 
-  expectText(FIGURE);
+  expectText(AMOUNT_PATTERN);
   expect(app.services.deviceAuthenticator.promptMessages).toEqual([]);
 });
 
@@ -155,7 +158,7 @@ it("locks a journal that loads only on a retry", async () => {
   await press("Try again");
 
   expectText(LOCK_HEADLINE);
-  expectNoText(FIGURE);
+  expectNoText(AMOUNT_PATTERN);
 });
 
 it("keeps a half-typed entry", async () => {
@@ -175,7 +178,7 @@ it("dismisses the keyboard", async () => {
 
   await app.setLifecycleState("background");
 
-  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it("hides an open dialog", async () => {

@@ -4,7 +4,7 @@ import { renderApp, type RenderOptions } from "@test/renderApp";
 
 const journal = { lists: [buildList()] };
 const START_PLUS = /^Start Plus/;
-const UNLOCKED = "You have Plus.";
+const UNLOCKED_HEADLINE = "You have Plus.";
 const INACTIVE_STATUS = { active: false, expiresAt: null };
 
 async function startPurchase(storeOutcome: string) {
@@ -81,14 +81,14 @@ describe("a purchase", () => {
     await startPurchase("refusal");
 
     expectText(/^The store didn’t allow that/);
-    expectNoText(UNLOCKED);
+    expectNoText(UNLOCKED_HEADLINE);
   });
 
   it("stays locked while waiting for approval", async () => {
     await startPurchase("pending");
 
     expectText(/^Waiting for approval/);
-    expectNoText(UNLOCKED);
+    expectNoText(UNLOCKED_HEADLINE);
   });
 
   it("unlocks when the approval arrives", async () => {
@@ -96,7 +96,7 @@ describe("a purchase", () => {
 
     await app.setOption("Plus", "active");
 
-    expectText(UNLOCKED);
+    expectText(UNLOCKED_HEADLINE);
   });
 });
 
@@ -176,7 +176,7 @@ describe("the status", () => {
 
     await flushUpdates(1000);
 
-    expectText(UNLOCKED);
+    expectText(UNLOCKED_HEADLINE);
   });
 });
 

@@ -48,7 +48,7 @@ describe("reading", () => {
     expect((await app.readJournal()).progress).toMatchObject([{ pagesSeen: 2 }]);
   });
 
-  it("turns the page and reports a failed save", async () => {
+  it("opens the next page despite a failed save, and reports the failure", async () => {
     const app = await openReader("sleep-on-it-first", 1);
     app.storage.failsWrites = true;
 
@@ -64,10 +64,17 @@ describe("reading", () => {
     expect(getControl("Next")).toBeDisabled();
   });
 
+  it("explains an option that is pressed after the first answer", async () => {
+    await openReader("sleep-on-it-first", 5);
+
+    await press("4 weeks", "5 weeks, right answer");
+
+    expectText(/^That’s it\. \$20 ÷ \$4 = 5\./);
+  });
+
   it("restores the first answer after a restart", async () => {
     const app = await openReader("sleep-on-it-first", 5);
     await press("4 weeks", "5 weeks, right answer");
-    expectText(/^That’s it\. \$20 ÷ \$4 = 5\./);
 
     await app.restart();
     await app.navigate("Reader", { contentId: "sleep-on-it-first" });
@@ -156,7 +163,7 @@ describe("activities", () => {
     expectText("The costs are $4 more than the pay.");
   });
 
-  it("takes a larger part from another part", async () => {
+  it("decreases another percentage when one is increased", async () => {
     await openReader("a-spending-plan", 6);
 
     await press("More: Essentials");

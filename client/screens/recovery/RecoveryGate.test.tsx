@@ -7,16 +7,16 @@ import { renderApp } from "@test/renderApp";
 
 const journal = { lists: [buildList({ name: "Old" })], entries: [buildPurchase()] };
 
-/** Leaves the app, applies `damageRows` to its storage, and starts it again. */
-async function renderAfterDamage(
-  damageRows: (rows: Map<string, string>) => unknown,
+/** Leaves the app, applies `corruptRows` to its storage, and starts it again. */
+async function renderAfterCorruption(
+  corruptRows: (rows: Map<string, string>) => unknown,
   lockEnabled = false,
 ) {
   const app = await renderApp({ journal, settings: { lockEnabled } });
   app.services.fileStore.pickedFile = createPickedFile(readFixture("backup-v1.json"));
   await app.setLifecycleState("background");
   await app.setLifecycleState("active");
-  damageRows(app.storage.rows);
+  corruptRows(app.storage.rows);
   await app.restart();
   return app;
 }
@@ -27,8 +27,8 @@ const corruptIndex = (rows: Map<string, string>) => rows.set(INDEX_KEY, "{");
 it.each([
   ["went missing", clearRows],
   ["didn’t open", corruptIndex],
-])("restores the recovery copy of a journal that %s", async (state, damageRows) => {
-  const app = await renderAfterDamage(damageRows);
+])("restores the recovery copy of a journal that %s", async (state, corruptRows) => {
+  const app = await renderAfterCorruption(corruptRows);
   expectText(`Your journal ${state}.`);
 
   await press("Use the spare copy", "Restore");
@@ -38,17 +38,25 @@ it.each([
 });
 
 it("asks for an update if the journal has a newer version", async () => {
-  await renderAfterDamage((rows) =>
+  await renderAfterCorruption((rows) =>
     rows.set(INDEX_KEY, serializeIndex({ version: 99, pages: [] })),
   );
 
   expectText("Your journal needs a newer Tuckjar.");
 });
 
-it("opens the journal once a retry succeeds", async () => {
+it("reports a retry that fails", async () => {
+  await renderApp({ journal, options: { Storage: "reads fail" } });
+
+  await press("Try again");
+
+  expectText("It still didn’t open.");
+});
+
+it("opens the journal once a second retry succeeds", async () => {
   const app = await renderApp({ journal, options: { Storage: "reads fail" } });
   await press("Try again");
-  expectText("It still didn’t open.");
+
   await app.setOption("Storage", "works");
 
   await press("Try again");
@@ -57,7 +65,7 @@ it("opens the journal once a retry succeeds", async () => {
 });
 
 it("keeps the recovery copy when the user leaves during a recovery", async () => {
-  const app = await renderAfterDamage(clearRows);
+  const app = await renderAfterCorruption(clearRows);
 
   await app.setLifecycleState("background");
 
@@ -73,7 +81,7 @@ it("writes no recovery copy before the first commit", async () => {
 });
 
 it("does not start empty while the recovery copy is unreadable", async () => {
-  const app = await renderAfterDamage(clearRows);
+  const app = await renderAfterCorruption(clearRows);
   await app.setOption("Files", "reads fail");
   await app.restart();
   await app.setOption("Files", "work");
@@ -84,7 +92,7 @@ it("does not start empty while the recovery copy is unreadable", async () => {
 });
 
 it("stays on the recovery screen if the commit fails", async () => {
-  const app = await renderAfterDamage(clearRows);
+  const app = await renderAfterCorruption(clearRows);
   await app.setOption("Storage", "writes fail");
 
   await press("Use the spare copy", "Restore");
@@ -94,7 +102,7 @@ it("stays on the recovery screen if the commit fails", async () => {
 });
 
 it("can return to the recovery copy after restoring a backup file", async () => {
-  const app = await renderAfterDamage(corruptIndex);
+  const app = await renderAfterCorruption(corruptIndex);
   await press(/^Restore a backup/, "Restore");
   await app.navigate("Settings");
 
@@ -104,7 +112,7 @@ it("can return to the recovery copy after restoring a backup file", async () => 
 });
 
 it("starts again after a confirmation, and removes the recovery copy", async () => {
-  const app = await renderAfterDamage(corruptIndex);
+  const app = await renderAfterCorruption(corruptIndex);
 
   await press(/^Start again/, "Erase everything");
 
@@ -116,7 +124,7 @@ describe("the app lock", () => {
   it.each(["Use the spare copy", /^Restore a backup/, /^Start again/])(
     "blocks %s without authentication",
     async (label) => {
-      const app = await renderAfterDamage(clearRows, true);
+      const app = await renderAfterCorruption(clearRows, true);
       await app.setOption("Authentication", "failed");
 
       await press(label);
@@ -127,7 +135,7 @@ describe("the app lock", () => {
   );
 
   it("is still on after a recovery", async () => {
-    const app = await renderAfterDamage(clearRows, true);
+    const app = await renderAfterCorruption(clearRows, true);
     await press("Use the spare copy", "Restore");
     await app.setOption("Authentication", "canceled");
 
@@ -155,7 +163,7 @@ describe("the app lock", () => {
   });
 
   it("is skipped if the recovery copy says that it was off", async () => {
-    const app = await renderAfterDamage(clearRows);
+    const app = await renderAfterCorruption(clearRows);
 
     await press("Use the spare copy");
 
