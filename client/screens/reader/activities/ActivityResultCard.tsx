@@ -9,7 +9,7 @@ import { joinAmountParts, type AmountParts } from "@/domain/format/moneyFormat";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
-export interface ActivityResult {
+interface ActivityResult {
   figure: AmountParts;
   caption: string;
 }
