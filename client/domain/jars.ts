@@ -24,7 +24,7 @@ interface PlanRange extends DateRange {
   percents: PlanPercents;
 }
 
-const JAR_COUNT_BY_PLAN: Record<JarPlan, number> = { none: 0, three: 3, five: 5 };
+export const JAR_COUNT_BY_PLAN: Record<JarPlan, number> = { none: 0, three: 3, five: 5 };
 
 export function sortJars(jars: readonly Jar[]): Jar[] {
   return [...jars].sort((first, second) => first.order - second.order);

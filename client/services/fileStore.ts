@@ -21,8 +21,9 @@ export interface FileStore {
   writeDocument(fileName: string, text: string): Promise<void>;
   /** Does nothing if the document does not exist. */
   deleteDocument(fileName: string): Promise<void>;
-  /** Resolves with null if the document does not exist. */
-  getModificationTime(fileName: string): Promise<Date | null>;
+  /** Neither reads the document nor needs free space. Does nothing if it does not exist. */
+  renameDocument(fileName: string, newFileName: string): Promise<void>;
+  listDocuments(): Promise<string[]>;
   createExportFile(fileName: string, type: SharedFileType): Promise<ExportFile>;
   /** Opens the system's file picker. Resolves with null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -1,7 +1,6 @@
 import type { FileStore, PickedFile, SharedFileType } from "@/services/fileStore";
 
 import type { DevOptions } from "../DevOptions";
-import { createFakeClock } from "./clock";
 import { createMemoryDirectory, type FakeDirectory } from "./directory";
 
 export interface SharedFile {
@@ -18,7 +17,7 @@ export interface FakeFileStore extends FileStore {
 
 /** The parts that a platform can replace with real ones. */
 interface FileStoreBackend {
-  documents?: FakeDirectory<{ text: string; modificationTime: Date }>;
+  documents?: FakeDirectory<{ text: string }>;
   shareFile?: (file: SharedFile) => void;
   pickFile?: FileStore["pickFile"];
 }
@@ -31,7 +30,6 @@ export function createFakeFileStore(
   options: DevOptions,
   { documents = createMemoryDirectory(), shareFile, pickFile }: FileStoreBackend = {},
 ): FakeFileStore {
-  const clock = createFakeClock(options);
   const getMode = options.defineOption("Files", ["work", "writes fail", "reads fail"]);
 
   function failInMode(mode: ReturnType<typeof getMode>): void {
@@ -49,11 +47,16 @@ export function createFakeFileStore(
     },
     async writeDocument(fileName, text) {
       failInMode("writes fail");
-      await documents.writeFile(fileName, { text, modificationTime: clock.getNow() });
+      await documents.writeFile(fileName, { text });
     },
     deleteDocument: (fileName) => documents.deleteFile(fileName),
-    getModificationTime: async (fileName) =>
-      (await documents.readFile(fileName))?.modificationTime ?? null,
+    async renameDocument(fileName, newFileName) {
+      const storedDocument = await documents.readFile(fileName);
+      if (!storedDocument) return;
+      await documents.writeFile(newFileName, storedDocument);
+      await documents.deleteFile(fileName);
+    },
+    listDocuments: async () => (await documents.listFiles()).map(([fileName]) => fileName),
     async createExportFile(fileName, type) {
       const file = { fileName, type, text: "" };
       return {

@@ -21,11 +21,10 @@ export interface Backup {
   photos: Map<string, string>;
 }
 
-/** The recovery copy or the undo file: a backup without photo data, which never leaves the device. */
+/** The recovery copy or an undo file: a backup without photo data, which never leaves the device. */
 export interface Snapshot {
   createdAt: string;
   journal: Journal;
-  lockEnabled: boolean;
 }
 
 /** "/9j/" encodes the first three bytes of every JPEG file. */
@@ -36,7 +35,6 @@ const envelopeSchema = versionSchema.extend({
   createdAt: timestampSchema,
   journal: z.record(z.string(), z.unknown()),
   photos: z.record(z.string(), z.string()).default({}),
-  lockEnabled: z.boolean().default(true),
 });
 
 type Envelope = Omit<z.infer<typeof envelopeSchema>, "journal"> & { journal: Journal };
@@ -80,6 +78,6 @@ export function parseBackup(text: string, versioning: SchemaVersioning): Backup 
 
 /** Applies only the checks that storage applies, so that any journal that loaded can be recovered. */
 export function parseSnapshot(text: string, versioning: SchemaVersioning): Snapshot {
-  const { createdAt, journal, lockEnabled } = parseEnvelope(text, versioning);
-  return { createdAt, journal, lockEnabled };
+  const { createdAt, journal } = parseEnvelope(text, versioning);
+  return { createdAt, journal };
 }

@@ -1,6 +1,6 @@
 import { buildGoal, buildJournal, buildList, buildPurchase } from "@test/builders";
 
-import { describeJournal, formatLastBackup } from "./backupText";
+import { describeJournal, formatLastBackup, formatTimestamp } from "./backupText";
 
 it.each([
   [null, "Not yet"],
@@ -11,6 +11,15 @@ it.each([
   ["2027-01-15", "15 Jan"],
 ])("formats the last backup date %s", (date, expected) => {
   expect(formatLastBackup(date, "2027-01-14")).toBe(expected);
+});
+
+it.each([
+  [false, "13 Jan at 3:05 pm"],
+  [true, "13 Jan at 15:05"],
+])("formats a timestamp in local time when uses24HourClock is %s", (uses24HourClock, expected) => {
+  const timestamp = new Date(2027, 0, 13, 15, 5).toISOString();
+
+  expect(formatTimestamp(timestamp, "2027-01-14", uses24HourClock)).toBe(expected);
 });
 
 it("lists the contents of a journal", () => {

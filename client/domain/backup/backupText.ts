@@ -1,25 +1,12 @@
+import { format } from "date-fns/format";
+
 import { getDayOffset, toIsoDate, type IsoDate } from "../dates";
-import type { CollectionName } from "./collections";
 import { formatShortDate } from "../format/dateFormat";
-import { capitalizeText, formatCount } from "../format/text";
+import { formatCount } from "../format/text";
+import { formatTime } from "../reminders";
 import type { Journal } from "../schemas/journal";
 
-const RECORD_LABELS: Record<CollectionName, string> = {
-  lists: "list",
-  entries: "entry",
-  jars: "jar",
-  goals: "goal",
-  contributions: "goal entry",
-  bills: "bill",
-  progress: "lesson or guide",
-};
-
 const MAX_RELATIVE_DAY_COUNT = 30;
-
-/** Returns "Entry 3 is in there twice." `index` starts at 0. */
-export function formatRecordProblem(name: CollectionName, index: number, problem: string): string {
-  return `${capitalizeText(RECORD_LABELS[name])} ${index + 1} ${problem}.`;
-}
 
 /** Returns "2 lists, 19 entries and 1 goal". */
 export function describeJournal(journal: Journal, photoCount = 0): string {
@@ -35,8 +22,15 @@ export function describeJournal(journal: Journal, photoCount = 0): string {
   return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
 
-export function formatCreationDate({ createdAt }: { createdAt: string }, today: IsoDate): string {
-  return formatShortDate(toIsoDate(new Date(createdAt)), today);
+/** Returns "14 Jan at 3:05 pm" in the device's time zone. */
+export function formatTimestamp(
+  timestamp: string,
+  today: IsoDate,
+  uses24HourClock: boolean,
+): string {
+  const instant = new Date(timestamp);
+  const time = formatTime(format(instant, "HH:mm"), uses24HourClock);
+  return `${formatShortDate(toIsoDate(instant), today)} at ${time}`;
 }
 
 /** Returns "Not yet", "Today", "Yesterday", "3 days ago" or a date. */

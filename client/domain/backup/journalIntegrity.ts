@@ -1,8 +1,8 @@
 import { sumValues } from "../arithmetic";
 import { isInRange, type DateRange, type IsoDate } from "../dates";
-import { getPlanJars } from "../jars";
-import { formatRecordProblem } from "./backupText";
+import { getPlanJars, JAR_COUNT_BY_PLAN } from "../jars";
 import type { CollectionName } from "./collections";
+import { formatRecordProblem } from "./recordProblem";
 import type { Bill } from "../schemas/bill";
 import type { Entry } from "../schemas/entry";
 import { photoRefSchema } from "../schemas/fields";
@@ -58,7 +58,7 @@ function getListProblem(list: MoneyList, index: JournalIndex): string | null {
 
   if (list.jarPlan !== "none") {
     const percents = getPlanJars(list.jarPlan, jars).map((jar) => jar.targetPercent);
-    if (percents.length < (list.jarPlan === "three" ? 3 : 5)) return "is missing some of its jars";
+    if (percents.length < JAR_COUNT_BY_PLAN[list.jarPlan]) return "is missing some of its jars";
     if (sumValues(percents) !== 100) return "has jars that don’t add up to 100%";
   }
   const pastJarIds = list.jarPlanHistory.flatMap((item) => Object.keys(item.percentByJarId ?? {}));
@@ -124,7 +124,7 @@ export function findIntegrityProblem(journal: Journal): string | null {
     const visitedIds = new Set<string>();
     for (const [recordIndex, record] of records.entries()) {
       const problem = visitedIds.has(record.id) ? "is in there twice" : getProblem?.(record, index);
-      if (problem) return formatRecordProblem(name, recordIndex, problem);
+      if (problem) return formatRecordProblem(journal, name, recordIndex, problem);
       visitedIds.add(record.id);
     }
     return null;

@@ -1,7 +1,7 @@
 import type * as z from "zod";
 
-import { formatRecordProblem } from "./backupText";
 import { COLLECTION_NAMES } from "./collections";
+import { formatRecordProblem } from "./recordProblem";
 import { journalSchema } from "../schemas/journal";
 
 const PROBLEM_BY_FIELD_PATTERN: [RegExp, string][] = [
@@ -32,7 +32,7 @@ export function describeSchemaProblem(data: Record<string, unknown>): string {
 
     for (const [index, record] of records.entries()) {
       const { error } = journalSchema.shape[name].element.safeParse(record);
-      if (error) return formatRecordProblem(name, index, describeIssue(error.issues[0]));
+      if (error) return formatRecordProblem(data, name, index, describeIssue(error.issues[0]));
     }
   }
   return "Its settings are missing or mixed up.";

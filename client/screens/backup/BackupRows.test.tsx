@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
-import { createPickedFile, readFixture } from "@test/backups";
+import { createPickedFile, JPEG_BASE64, readFixture } from "@test/backups";
 import { buildList, buildPurchase, SECOND_LIST_ID } from "@test/builders";
-import { expectNoText, expectText, getControl, press } from "@test/interactions";
+import { expectNoText, expectText, flushUpdates, getControl, press } from "@test/interactions";
 import { renderApp, type RenderOptions } from "@test/renderApp";
 
 const journal = {
@@ -15,6 +15,7 @@ async function renderSettings(options?: RenderOptions) {
   const app = await renderApp({ journal, route: ["Settings"], ...options });
   const { fileStore } = app.services;
   fileStore.pickedFile = createPickedFile(readFixture("backup-v1.json"));
+  await app.services.photoStore.writeBase64("a.jpg", JPEG_BASE64);
   const readListNames = async () => (await app.readJournal()).lists.map(({ name }) => name);
   return { ...app, fileStore, readListNames };
 }
@@ -38,6 +39,17 @@ describe("backup", () => {
     expect(getControl("Back up, Not yet")).toBeOnTheScreen();
   });
 
+  it("says how many photos are missing before it shares the file", async () => {
+    const { fileStore, services } = await renderSettings();
+    await services.photoStore.deletePhoto("a.jpg");
+
+    await press("Back up, Not yet");
+    expectText("1 photo won’t be in this backup.");
+    await press("Back up anyway");
+
+    expect(fileStore.sharedFiles).toHaveLength(1);
+  });
+
   it("offers a backup without photos above the size limit", async () => {
     const { fileStore, services } = await renderSettings();
     services.photoStore.listPhotos = async () => [{ photoRef: "a.jpg", byteCount: 150_000_000 }];
@@ -47,6 +59,29 @@ describe("backup", () => {
     expect(JSON.parse(fileStore.sharedFiles[0].text).photos).toEqual({});
   });
 });
+
+it.each(["Back up, Not yet", "Export a list as CSV"])(
+  "shares and records nothing if the app locks while %j writes its file",
+  async (label) => {
+    const app = await renderSettings({ settings: { lockEnabled: true } });
+    const { createExportFile } = app.fileStore;
+    const createSpy = jest
+      .spyOn(app.fileStore, "createExportFile")
+      .mockImplementation(async (...args) => {
+        await new Promise((resolve) => setTimeout(resolve, 1000));
+        return createExportFile(...args);
+      });
+
+    await press(label);
+    await app.setLifecycleState("background");
+    await flushUpdates(1000);
+    await app.setLifecycleState("active");
+
+    expect(createSpy).toHaveBeenCalledTimes(1);
+    expect(app.fileStore.sharedFiles).toEqual([]);
+    expect(getControl("Back up, Not yet")).toBeOnTheScreen();
+  },
+);
 
 describe("restore", () => {
   it("shows the file's contents and changes nothing on cancel", async () => {
@@ -69,7 +104,19 @@ describe("restore", () => {
     await press("Undo restore", "Undo");
 
     expect(await app.readListNames()).toEqual(["Old"]);
-    expectNoText("Undo restore");
+  });
+
+  it("asks which journal to go back to when there are several", async () => {
+    const app = await renderSettings();
+    await press("Restore a backup", "Restore");
+    app.fileStore.pickedFile = createPickedFile(
+      readFixture("backup-v1.json").replace("Pocket money", "Lunch"),
+    );
+    await press("Restore a backup", "Restore");
+
+    await press("Undo restore", /1 list and 1 entry/, "Undo");
+
+    expect(await app.readListNames()).toEqual(["Old"]);
   });
 
   it("shows a restored cover photo whose file was missing", async () => {

@@ -6,9 +6,9 @@ import type { BackupContext } from "@/store/backup/backupContext";
 
 export function useBackupContext(): BackupContext {
   const store = useAppStore();
-  const { clock, fileStore, photoStore } = useServices();
+  const { storage, clock, fileStore, photoStore } = useServices();
   return useMemo(
-    () => ({ store, clock, fileStore, photoStore }),
-    [store, clock, fileStore, photoStore],
+    () => ({ store, storage, clock, fileStore, photoStore }),
+    [store, storage, clock, fileStore, photoStore],
   );
 }

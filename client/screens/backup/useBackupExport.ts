@@ -2,10 +2,10 @@ import { useAlert, useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
 import { useToday } from "@/context/TodayContext";
 import { BACKUP_LIMIT_TEXT, BackupError } from "@/domain/backup/backupError";
-import { useExternalActivity } from "@/hooks/useExternalActivity";
+import { formatCount } from "@/domain/format/text";
 import { useChangeSettings } from "@/hooks/useSettings";
-import type { ExportFile } from "@/services/fileStore";
-import { writeBackupFile } from "@/store/backup/backupExport";
+import { useShareFile } from "@/hooks/useShareFile";
+import { writeBackupFile, type BackupFile } from "@/store/backup/backupExport";
 
 import { useBackupContext } from "./useBackupContext";
 
@@ -16,7 +16,7 @@ export function useBackupExport(): () => Promise<void> {
   const requestConfirmation = useConfirm();
   const showAlert = useAlert();
   const changeSettings = useChangeSettings();
-  const runExternalActivity = useExternalActivity();
+  const shareFile = useShareFile();
 
   async function explainRefusal(reason: string): Promise<null> {
     await showAlert({
@@ -26,7 +26,7 @@ export function useBackupExport(): () => Promise<void> {
     return null;
   }
 
-  async function writeFileWithinLimit(): Promise<ExportFile | null> {
+  async function writeFileWithinLimit(): Promise<BackupFile | null> {
     const completeFile = await writeBackupFile(context, { includesPhotos: true });
     if (completeFile) return completeFile;
 
@@ -40,13 +40,22 @@ export function useBackupExport(): () => Promise<void> {
     return isConfirmed ? fileWithoutPhotos : null;
   }
 
+  function confirmMissingPhotos(photoCount: number): Promise<boolean> {
+    return requestConfirmation({
+      title: `${formatCount(photoCount, "photo")} won’t be in this backup.`,
+      message: `${photoCount === 1 ? "It’s" : "They’re"} missing or damaged on this phone. Everything else is in there.`,
+      confirmLabel: "Back up anyway",
+    });
+  }
+
   return async () => {
     const file = await writeFileWithinLimit().catch((error: unknown) =>
       error instanceof BackupError ? explainRefusal(error.detail) : Promise.reject(error),
     );
     if (!file) return;
+    if (file.missingPhotoCount > 0 && !(await confirmMissingPhotos(file.missingPhotoCount))) return;
+    if (!(await shareFile(file))) return;
 
-    await runExternalActivity(() => file.share());
     // The share sheet does not report whether the file was saved, so the message does not claim it.
     showToast({
       tone: "info",

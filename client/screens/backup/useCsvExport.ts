@@ -4,8 +4,8 @@ import { useToday } from "@/context/TodayContext";
 import { buildCsv } from "@/domain/csv";
 import { buildFileName } from "@/domain/fileNames";
 import { useAppStore } from "@/hooks/useAppStore";
-import { useExternalActivity } from "@/hooks/useExternalActivity";
 import { useAllLists } from "@/hooks/useLists";
+import { useShareFile } from "@/hooks/useShareFile";
 import { selectList, selectListEntries, selectListJars } from "@/store/selectors";
 
 import { useTargetListPicker } from "../shared/useListPicker";
@@ -17,7 +17,7 @@ export function useCsvExport(): () => Promise<void> {
   const today = useToday();
   const lists = useAllLists();
   const pickTargetList = useTargetListPicker();
-  const runExternalActivity = useExternalActivity();
+  const shareFile = useShareFile();
 
   return async () => {
     if (lists.length === 0) {
@@ -34,6 +34,6 @@ export function useCsvExport(): () => Promise<void> {
     await file.appendText(
       buildCsv(list, selectListJars(state, list.id), selectListEntries(state, list.id)),
     );
-    await runExternalActivity(() => file.share());
+    await shareFile(file);
   };
 }

@@ -2,12 +2,15 @@ import { useCallback, useEffect, useState } from "react";
 
 import { useConfirm } from "@/components/ConfirmDialog";
 import { showToast } from "@/components/Toast";
-import { useToday } from "@/context/TodayContext";
-import { describeJournal, formatCreationDate } from "@/domain/backup/backupText";
-import { undoRestore } from "@/store/backup/restore";
-import { readSnapshot, UNDO_FILE_NAME } from "@/store/backup/snapshots";
+import { useOptionPicker } from "@/components/useOptionPicker";
+import type { Snapshot } from "@/domain/backup/backupParser";
+import { describeJournal } from "@/domain/backup/backupText";
+import { replaceJournal } from "@/store/backup/restore";
+import { listUndoFiles } from "@/store/backup/snapshots";
+import { readUndoSnapshots } from "@/store/backup/undoFiles";
 
 import { useBackupContext } from "./useBackupContext";
+import { useTimestampFormat } from "./useTimestampFormat";
 
 interface UndoRestore {
   canUndo: boolean;
@@ -17,35 +20,47 @@ interface UndoRestore {
 
 export function useUndoRestore(): UndoRestore {
   const context = useBackupContext();
-  const today = useToday();
+  const formatTimestamp = useTimestampFormat();
   const requestConfirmation = useConfirm();
+  const pickOption = useOptionPicker();
   const [canUndo, setCanUndo] = useState(false);
 
   const refreshCanUndo = useCallback(
-    () =>
-      context.fileStore
-        .getModificationTime(UNDO_FILE_NAME)
-        .then((time) => setCanUndo(time !== null)),
+    () => listUndoFiles(context).then((fileNames) => setCanUndo(fileNames.length > 0)),
     [context],
   );
   useEffect(() => void refreshCanUndo(), [refreshCanUndo]);
 
+  async function pickSnapshot(snapshots: Snapshot[]): Promise<Snapshot | null> {
+    if (snapshots.length === 1) return snapshots[0];
+    const pickedIndex = await pickOption({
+      title: "Go back to which journal?",
+      options: snapshots.map(({ createdAt, journal }, index) => ({
+        value: index,
+        label: formatTimestamp(createdAt),
+        description: describeJournal(journal),
+      })),
+    });
+    return pickedIndex === null ? null : snapshots[pickedIndex];
+  }
+
   async function confirmUndo(): Promise<void> {
-    const snapshot = await readSnapshot(context, UNDO_FILE_NAME).catch(() => null);
-    if (!snapshot) {
+    const snapshots = await readUndoSnapshots(context);
+    if (snapshots.length === 0) {
       showToast({ tone: "error", message: "The journal from before the restore didn’t open." });
       return;
     }
+    const snapshot = await pickSnapshot(snapshots);
+    if (!snapshot) return;
     const isConfirmed = await requestConfirmation({
       title: "Undo the restore?",
-      message: `You’ll get back your journal from ${formatCreationDate(snapshot, today)}: ${describeJournal(snapshot.journal)}.\n\nAnything you added since then will be gone, so back up first if you want to keep it.`,
+      message: `You’ll get back your journal from ${formatTimestamp(snapshot.createdAt)}, with ${describeJournal(snapshot.journal)}.\n\nThe journal you have now is kept. To switch back to it, use Undo restore again.`,
       confirmLabel: "Undo",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
-    await undoRestore(context, snapshot);
-    setCanUndo(false);
+    await replaceJournal(context, snapshot.journal);
     showToast({ message: "Restore undone" });
+    await refreshCanUndo();
   }
 
   return { canUndo, refreshCanUndo, confirmUndo };

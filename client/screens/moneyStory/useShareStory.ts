@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 
 import { resolveThemeName, THEMES } from "@/constants/theme";
 import { useServices } from "@/context/ServicesContext";
@@ -6,10 +6,9 @@ import { buildFileName } from "@/domain/fileNames";
 import { getPageFormat } from "@/domain/story/pageFormat";
 import { buildStoryHtml } from "@/domain/story/storyHtml";
 import { loadStoryPhotos } from "@/domain/story/storyPhotos";
-import { useExternalActivity } from "@/hooks/useExternalActivity";
-import { useIsLocked } from "@/hooks/useIsLocked";
 import { useListJars } from "@/hooks/useListJars";
 import { useSettings } from "@/hooks/useSettings";
+import { useShareFile } from "@/hooks/useShareFile";
 import type { PdfFile } from "@/services/pdfRenderer";
 
 import type { ReportProps } from "../shared/useSpendingReport";
@@ -22,23 +21,13 @@ interface StorySharing {
 export function useShareStory({ report, context }: ReportProps): StorySharing {
   const { list, locale } = context;
   const { pdfRenderer, photoStore } = useServices();
-  const runExternalActivity = useExternalActivity();
+  const shareFile = useShareFile();
   const jars = useListJars(list.id);
   const lightThemeName = resolveThemeName(
     { theme: useSettings().theme, followsSystemTheme: true },
     false,
   );
   const [status, setStatus] = useState<StorySharing["status"]>("idle");
-  const isLocked = useIsLocked();
-  const canShare = useRef(false);
-
-  // Rendering takes seconds. The share sheet must not open over another screen or over the lock.
-  useEffect(() => {
-    canShare.current = !isLocked;
-    return () => {
-      canShare.current = false;
-    };
-  }, [isLocked]);
 
   async function renderStory(): Promise<PdfFile> {
     const [fonts, photos] = await Promise.all([
@@ -55,8 +44,7 @@ export function useShareStory({ report, context }: ReportProps): StorySharing {
   async function shareStory(): Promise<void> {
     setStatus("pending");
     try {
-      const pdfFile = await renderStory();
-      if (canShare.current) await runExternalActivity(() => pdfFile.share());
+      await shareFile(await renderStory());
       setStatus("idle");
     } catch {
       setStatus("failed");

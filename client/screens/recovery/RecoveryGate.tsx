@@ -14,15 +14,15 @@ export function RecoveryGate({
   onRetryLoad,
   children,
 }: PropsWithChildren<{ onRetryLoad: () => Promise<void> }>): ReactNode {
-  const { pendingRecovery, refreshRecovery } = usePendingRecovery();
+  const { pendingRecovery, finishRecovery } = usePendingRecovery();
 
   if (pendingRecovery === undefined) return null;
   if (pendingRecovery === null) return <MaintainedJournal>{children}</MaintainedJournal>;
   return (
     <RecoveryScreen
       recovery={pendingRecovery}
-      onRetry={() => onRetryLoad().then(refreshRecovery)}
-      onRecovered={refreshRecovery}
+      onRetryLoad={onRetryLoad}
+      onRecovered={finishRecovery}
     />
   );
 }

@@ -5,18 +5,17 @@ import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
 import { Accent, Headline } from "@/components/Headline";
 import { HeroScreen } from "@/components/HeroScreen";
-import { useToday } from "@/context/TodayContext";
-import { formatCreationDate } from "@/domain/backup/backupText";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import type { PendingRecovery } from "./usePendingRecovery";
 import { useRecoveryActions } from "./useRecoveryActions";
 import { TaskRow } from "../backup/TaskRow";
 import { useExclusiveTask } from "../backup/useExclusiveTask";
+import { useTimestampFormat } from "../backup/useTimestampFormat";
 
 interface RecoveryScreenProps {
   recovery: PendingRecovery;
-  onRetry: () => Promise<void>;
+  onRetryLoad: () => Promise<void>;
   onRecovered: () => void;
 }
 
@@ -36,20 +35,23 @@ const TEXT_BY_LOAD_STATUS = {
 };
 
 export function RecoveryScreen({
-  recovery: { loadStatus, recoveryCopy },
-  onRetry,
+  recovery: { loadStatus, recoveryCopy, isCopyUnreadable },
+  onRetryLoad,
   onRecovered,
 }: RecoveryScreenProps): ReactElement {
-  const today = useToday();
+  const formatTimestamp = useTimestampFormat();
   const isShortWindow = useIsShortWindow();
   const { activeTaskName, runTask } = useExclusiveTask<"retry" | "copy" | "file" | "erase">();
-  const { restoreCopy, restoreFile, confirmErase } = useRecoveryActions(recoveryCopy, onRecovered);
+  const { retryLoad, restoreCopy, restoreFile, resetJournal } = useRecoveryActions(
+    onRetryLoad,
+    onRecovered,
+  );
   const { accent, message } = TEXT_BY_LOAD_STATUS[loadStatus];
 
   const retryAction = {
     label: "Try again",
     isBusy: activeTaskName === "retry",
-    onPress: () => runTask("retry", onRetry),
+    onPress: () => runTask("retry", retryLoad),
   };
   const copyAction = recoveryCopy && {
     label: "Use the spare copy",
@@ -71,7 +73,8 @@ export function RecoveryScreen({
       <AppText color="textSecondary" align="center">
         {message}
         {recoveryCopy &&
-          ` Tuckjar kept a spare copy on ${formatCreationDate(recoveryCopy, today)}.`}
+          ` Tuckjar kept a spare copy on ${formatTimestamp(recoveryCopy.createdAt)}.`}
+        {isCopyUnreadable && " Tuckjar kept a spare copy, but can’t read it right now."}
       </AppText>
       <RowGroup>
         {copyAction && copyAction !== primaryAction && (
@@ -90,7 +93,7 @@ export function RecoveryScreen({
           description="With an empty journal"
           isDestructive
           isBusy={activeTaskName === "erase"}
-          onPress={() => runTask("erase", confirmErase)}
+          onPress={() => runTask("erase", resetJournal)}
         />
       </RowGroup>
     </HeroScreen>

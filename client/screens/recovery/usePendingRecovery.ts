@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 
-import { showToast } from "@/components/Toast";
 import { findPendingRecovery, type PendingRecovery } from "@/store/backup/recovery";
 
 import { useBackupContext } from "../backup/useBackupContext";
@@ -10,12 +9,12 @@ export type { PendingRecovery };
 interface RecoveryCheck {
   /** Undefined until the first check has finished, and null if the app can open. */
   pendingRecovery: PendingRecovery | null | undefined;
-  refreshRecovery: () => void;
+  finishRecovery: () => void;
 }
 
+/** Checks again whenever a retried load replaces the store. */
 export function usePendingRecovery(): RecoveryCheck {
   const context = useBackupContext();
-  const [retryCount, setRetryCount] = useState(0);
   const [pendingRecovery, setPendingRecovery] = useState<RecoveryCheck["pendingRecovery"]>(() =>
     context.store.getLoadStatus() === "loaded" ? null : undefined,
   );
@@ -23,14 +22,14 @@ export function usePendingRecovery(): RecoveryCheck {
   useEffect(() => {
     let isCurrent = true;
     void findPendingRecovery(context).then((recovery) => {
-      if (!isCurrent) return;
-      setPendingRecovery(recovery);
-      if (recovery && retryCount > 0) showToast({ tone: "info", message: "It still didn’t open." });
+      // A recovery can commit while the check is reading the copy.
+      if (isCurrent)
+        setPendingRecovery(context.store.getLoadStatus() === "loaded" ? null : recovery);
     });
     return () => {
       isCurrent = false;
     };
-  }, [context, retryCount]);
+  }, [context]);
 
-  return { pendingRecovery, refreshRecovery: () => setRetryCount((count) => count + 1) };
+  return { pendingRecovery, finishRecovery: () => setPendingRecovery(null) };
 }

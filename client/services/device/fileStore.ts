@@ -5,11 +5,12 @@ import type { FileStore } from "../fileStore";
 import { prepareExportPath, shareFile } from "./sharing";
 
 const READ_CHUNK_BYTES = 4_000_000;
+const STAGED_SUFFIX = ".staged";
 
 function getDocumentPaths(fileName: string): { file: File; stagedFile: File } {
   return {
     file: new File(Paths.document, fileName),
-    stagedFile: new File(Paths.document, `${fileName}.staged`),
+    stagedFile: new File(Paths.document, fileName + STAGED_SUFFIX),
   };
 }
 
@@ -49,9 +50,14 @@ export const deviceFileStore: FileStore = {
     if (file.exists) file.delete();
   },
 
-  async getModificationTime(fileName) {
-    const milliseconds = findDocument(fileName)?.lastModified;
-    return milliseconds ? new Date(milliseconds) : null;
+  async renameDocument(fileName, newFileName) {
+    findDocument(fileName)?.moveSync(getDocumentPaths(newFileName).file);
+    await deviceFileStore.deleteDocument(fileName);
+  },
+
+  async listDocuments() {
+    const files = Paths.document.list().filter((item) => item instanceof File);
+    return [...new Set(files.map(({ name }) => name.replace(STAGED_SUFFIX, "")))];
   },
 
   async createExportFile(fileName, type) {

@@ -89,6 +89,12 @@ it("omits missing, damaged and unreferenced photo files", async () => {
   expect(JSON.parse(await exportText(context)).photos).toEqual({ "c.jpg": JPEG_BASE64 });
 });
 
+it("counts the missing and damaged photo files", async () => {
+  const context = await openJournal(PHOTO_JOURNAL, { "b.jpg": "", "c.jpg": JPEG_BASE64 });
+
+  expect((await writeBackupFile(context, { includesPhotos: true }))?.missingPhotoCount).toBe(2);
+});
+
 it("predicts the exact file size", async () => {
   const context = await openJournal(PHOTO_JOURNAL, { "a.jpg": "/9j/4A==", "b.jpg": JPEG_BASE64 });
   const text = await exportText(context);
@@ -122,6 +128,6 @@ it("does not write a backup that a restore would refuse", async () => {
   const context = await openJournal({ lists: [buildList({ jarPlan: "three" })] });
 
   await expect(exportText(context)).rejects.toMatchObject({
-    detail: "List 1 is missing some of its jars.",
+    detail: "The list “Pocket money” is missing some of its jars.",
   });
 });

@@ -14,6 +14,11 @@ import type { ExportFile } from "@/services/fileStore";
 import { selectJournal } from "../selectors";
 import { SCHEMA_VERSIONING, type BackupContext } from "./backupContext";
 
+export interface BackupFile extends ExportFile {
+  /** The number of photos that were to be included, but whose files are missing or damaged. */
+  missingPhotoCount: number;
+}
+
 /**
  * Writes a backup with one photo in memory at a time, and omits missing or damaged photo files.
  * Resolves with null if the file would exceed `MAX_BACKUP_BYTES`.
@@ -21,7 +26,7 @@ import { SCHEMA_VERSIONING, type BackupContext } from "./backupContext";
 export async function writeBackupFile(
   { store, clock, fileStore, photoStore }: BackupContext,
   { includesPhotos }: { includesPhotos: boolean },
-): Promise<ExportFile | null> {
+): Promise<BackupFile | null> {
   const now = clock.getNow();
   const journal = selectJournal(store.getCommittedState());
   const head = serializeBackupHead(journal, now.toISOString(), SCHEMA_VERSIONING.schemaVersion);
@@ -40,5 +45,5 @@ export async function writeBackupFile(
       await file.appendText(serializePhoto(photoRef, base64, photoIndex++));
   }
   await file.appendText(BACKUP_TAIL);
-  return file;
+  return { ...file, missingPhotoCount: includesPhotos ? photoRefs.size - photoIndex : 0 };
 }

@@ -1,24 +1,14 @@
-import { getDayOffset, toIsoDate } from "@/domain/dates";
 import { getPhotoRefs } from "@/domain/photoRefs";
 import type { Journal } from "@/domain/schemas/journal";
 
 import { selectJournal } from "../selectors";
 import type { BackupContext } from "./backupContext";
-import { readSnapshot, SNAPSHOT_FILE_NAMES, UNDO_FILE_NAME } from "./snapshots";
-
-export const UNDO_RETENTION_DAYS = 30;
-
-async function removeExpiredUndoFile({ clock, fileStore }: BackupContext): Promise<void> {
-  const modificationTime = await fileStore.getModificationTime(UNDO_FILE_NAME);
-  if (!modificationTime) return;
-  const ageInDays = getDayOffset(toIsoDate(modificationTime), toIsoDate(clock.getNow()));
-  if (ageInDays > UNDO_RETENTION_DAYS) await fileStore.deleteDocument(UNDO_FILE_NAME);
-}
+import { listSnapshotFiles, readSnapshot } from "./snapshots";
 
 /**
- * Removes an expired undo file, and the photos that neither the journal nor a snapshot refers to. If
- * a snapshot is unreadable, it rejects before removing any photo. Call it only at launch, when no
- * draft or undoable deletion can refer to a photo.
+ * Removes the photos that neither the journal nor a snapshot refers to. If a snapshot is unreadable,
+ * it rejects before removing any. Call it only at launch, when no draft or undoable deletion can
+ * refer to a photo.
  */
 export async function removeUnusedFiles(context: BackupContext): Promise<void> {
   const { store, photoStore } = context;
@@ -30,8 +20,7 @@ export async function removeUnusedFiles(context: BackupContext): Promise<void> {
     getPhotoRefs(journal).forEach((photoRef) => unusedRefs.delete(photoRef));
 
   if (unusedRefs.size > 0) retainPhotos(selectJournal(store.getCommittedState()));
-  await removeExpiredUndoFile(context);
-  for (const fileName of SNAPSHOT_FILE_NAMES) {
+  for (const fileName of await listSnapshotFiles(context)) {
     const snapshot = unusedRefs.size > 0 && (await readSnapshot(context, fileName));
     if (snapshot) retainPhotos(snapshot.journal);
   }

@@ -1,37 +1,61 @@
 import type { AppLifecycle } from "@/services/appLifecycle";
 
+import type { JournalStore } from "../journalStore";
 import type { RootState } from "../rootReducer";
 import type { BackupContext } from "./backupContext";
+import { updateLockMarker } from "./lockMarker";
 import { RECOVERY_FILE_NAME, writeSnapshot } from "./snapshots";
 
-/**
- * Refreshes the recovery copy when the user leaves the app, and at once when the lock setting changes,
- * because the copy decides whether a recovery needs authentication. Returns the function that stops it.
- */
+/** Returns a function that calls `writeFile` if the selected value changed or the last call failed. */
+function createFileRefresher(
+  store: JournalStore,
+  selectValue: (state: RootState) => unknown,
+  writeFile: () => Promise<void>,
+): () => void {
+  let writtenValue: unknown = null;
+  return () => {
+    const value = selectValue(store.getCommittedState());
+    if (store.getLoadStatus() !== "loaded" || value === writtenValue) return;
+    writtenValue = value;
+    writeFile().catch(() => {
+      writtenValue = null;
+    });
+  };
+}
+
+/** Keeps the recovery copy and the lock marker current. Returns the function that stops it. */
 export function startRecoveryCopySync(
   context: BackupContext,
   appLifecycle: AppLifecycle,
 ): () => void {
-  const { store } = context;
-  let copiedState: RootState | null = null;
-  let { lockEnabled } = store.getCommittedState().settings;
+  const { store, fileStore } = context;
+  const refreshCopy = createFileRefresher(
+    store,
+    (state) => state,
+    () => writeSnapshot(context, RECOVERY_FILE_NAME),
+  );
+  const refreshLockMarker = createFileRefresher(
+    store,
+    (state) => state.settings.lockEnabled,
+    () => updateLockMarker(context),
+  );
 
-  function refreshCopy(): void {
-    if (copiedState === store.getCommittedState()) return;
-    copiedState = store.getCommittedState();
-    writeSnapshot(context, RECOVERY_FILE_NAME).catch(() => {
-      // The previous copy is intact, and the next refresh tries again.
-      copiedState = null;
-    });
-  }
+  refreshLockMarker();
+  fileStore.listDocuments().then(
+    (fileNames) => {
+      if (!fileNames.includes(RECOVERY_FILE_NAME)) refreshCopy();
+    },
+    // Leaving the app writes the copy in any case.
+    () => undefined,
+  );
 
   const unsubscribeFromLifecycle = appLifecycle.subscribe((lifecycleState) => {
+    refreshLockMarker();
     if (lifecycleState === "background") refreshCopy();
   });
   const unsubscribeFromStore = store.subscribeToCommits(() => {
-    if (store.getCommittedState().settings.lockEnabled === lockEnabled) return;
-    lockEnabled = !lockEnabled;
-    refreshCopy();
+    refreshLockMarker();
+    if (appLifecycle.getState() !== "active") refreshCopy();
   });
   return () => {
     unsubscribeFromLifecycle();

@@ -8,8 +8,9 @@ import { createSeededStorage, readStoredJournal } from "@test/stores";
 import { openJournalStore } from "../journalStore";
 import { SCHEMA_VERSIONING } from "./backupContext";
 import { removeUnusedFiles } from "./fileCleanup";
-import { readBackupFile, restoreBackup, undoRestore } from "./restore";
-import { readSnapshot, UNDO_FILE_NAME } from "./snapshots";
+import { readBackupFile, replaceJournal, restoreBackup } from "./restore";
+import { readSnapshot, RECOVERY_FILE_NAME } from "./snapshots";
+import { readUndoSnapshots } from "./undoFiles";
 
 const BACKUP = parseBackup(readFixture("backup-v1.json"), SCHEMA_VERSIONING);
 const OLD_JOURNAL = buildJournal({
@@ -69,14 +70,23 @@ it("does not overwrite a stored photo", async () => {
   expect(await context.photoStore.readBase64("drink.jpg")).toBe(JPEG_BASE64);
 });
 
-it("undoes a restore after a relaunch, with the old photos", async () => {
+it("undoes two restores after a relaunch, with the old photos", async () => {
   const context = await openOldJournal();
   await restoreBackup(context, BACKUP);
+  await replaceJournal(context, buildJournal({ lists: [buildList()] }));
   await reopenJournal(context);
 
-  await undoRestore(context, (await readSnapshot(context, UNDO_FILE_NAME))!);
+  await replaceJournal(context, (await readUndoSnapshots(context))[1].journal);
 
   expect(await reopenJournal(context)).toEqual(OLD_JOURNAL);
+});
+
+it("refreshes the recovery copy", async () => {
+  const context = await openOldJournal();
+
+  await restoreBackup(context, BACKUP);
+
+  expect((await readSnapshot(context, RECOVERY_FILE_NAME))?.journal).toEqual(BACKUP.journal);
 });
 
 it.each([0, 1])("keeps the old journal if the write of photo %i fails", async (photoIndex) => {
@@ -102,7 +112,7 @@ it("keeps the old journal if the undo file cannot be written", async () => {
 
 describe.each(STORAGE_PLATFORMS)("on %s", (platform) => {
   it.each(FAULT_KINDS)(
-    "leaves one complete journal and the undo file after %s at any commit step",
+    "leaves one complete journal, and one copy of the old journal, after %s at any commit step",
     async (faultKind) => {
       const reference = await openOldJournal(platform);
       await restoreBackup(reference, BACKUP);
@@ -117,8 +127,13 @@ describe.each(STORAGE_PLATFORMS)("on %s", (platform) => {
           () => [BACKUP.journal, OLD_JOURNAL],
         );
 
-        expect(allowedJournals).toContainEqual(await reopenJournal(context));
-        expect((await readSnapshot(context, UNDO_FILE_NAME))?.journal).toEqual(OLD_JOURNAL);
+        const storedJournal = await reopenJournal(context);
+        const undoJournals = (await readUndoSnapshots(context)).map(({ journal }) => journal);
+        expect(allowedJournals).toContainEqual(storedJournal);
+        expect([[OLD_JOURNAL], [BACKUP.journal, OLD_JOURNAL]]).toContainEqual([
+          storedJournal,
+          ...undoJournals,
+        ]);
       }
     },
   );

@@ -1,14 +1,17 @@
 import { BackupError } from "@/domain/backup/backupError";
-import { parseBackup, type Backup, type Snapshot } from "@/domain/backup/backupParser";
+import { parseBackup, type Backup } from "@/domain/backup/backupParser";
 import { hasRecords } from "@/domain/backup/collections";
 import { MAX_BACKUP_BYTES } from "@/domain/limits";
+import type { Journal } from "@/domain/schemas/journal";
+import type { Settings } from "@/domain/schemas/settings";
 import type { PickedFile } from "@/services/fileStore";
 
 import { journalReplaced } from "../actions";
-import { commitActions } from "../journalStore";
+import { commitActions, type CommitOptions } from "../journalStore";
 import { selectJournal } from "../selectors";
 import { SCHEMA_VERSIONING, type BackupContext } from "./backupContext";
-import { UNDO_FILE_NAME, writeSnapshot } from "./snapshots";
+import { getNextUndoFileName, RECOVERY_FILE_NAME, writeSnapshot } from "./snapshots";
+import { isJournalStored, pruneUndoFiles } from "./undoFiles";
 import { settingsChanged } from "../slices/settings";
 
 /** Rejects with a `BackupError` unless `file` is a valid backup. An oversized file is not read. */
@@ -29,25 +32,39 @@ export async function writeMissingPhotos(
   }
 }
 
-/** The commit is the last step, so a failure at any step leaves one complete journal. */
-export async function restoreBackup(context: BackupContext, backup: Backup): Promise<void> {
-  const { store } = context;
-  await writeMissingPhotos(context, backup);
-  if (hasRecords(selectJournal(store.getCommittedState())))
-    await writeSnapshot(context, UNDO_FILE_NAME);
-  await store.dispatch(
-    commitActions([
-      journalReplaced(backup.journal),
-      settingsChanged({ onboardingCompleted: true }),
-    ]),
-  );
+/** Commits `journal` and updates the snapshots. The caller has already saved what it replaces. */
+export async function commitJournal(
+  context: BackupContext,
+  journal: Journal,
+  settings: Partial<Settings> = {},
+  options?: CommitOptions,
+): Promise<void> {
+  const actions = [
+    journalReplaced(journal),
+    settingsChanged({ onboardingCompleted: true, ...settings }),
+  ];
+  await context.store.dispatch(commitActions(actions, options));
+  // The commit has succeeded. Leaving the app retries the copy, and the next restore prunes again.
+  await Promise.allSettled([writeSnapshot(context, RECOVERY_FILE_NAME), pruneUndoFiles(context)]);
 }
 
-export async function undoRestore(
-  { store, fileStore }: BackupContext,
-  undoSnapshot: Snapshot,
-): Promise<void> {
-  await store.dispatch(commitActions([journalReplaced(undoSnapshot.journal)]));
-  // The undo has succeeded. A file that remains is removed when it expires.
-  await fileStore.deleteDocument(UNDO_FILE_NAME).catch(() => undefined);
+/** Saves the current journal as a new undo file, then commits `journal`. */
+export async function replaceJournal(context: BackupContext, journal: Journal): Promise<void> {
+  const previousJournal = selectJournal(context.store.getCommittedState());
+  const undoFileName = await getNextUndoFileName(context);
+  try {
+    if (hasRecords(previousJournal)) await writeSnapshot(context, undoFileName);
+    await commitJournal(context, journal);
+  } catch (error) {
+    // A rejected write may have been applied, which makes the undo file the only copy.
+    if (await isJournalStored(context, previousJournal))
+      await context.fileStore.deleteDocument(undoFileName);
+    throw error;
+  }
+}
+
+/** The photos precede the commit, so a failure at any step leaves one complete journal. */
+export async function restoreBackup(context: BackupContext, backup: Backup): Promise<void> {
+  await writeMissingPhotos(context, backup);
+  await replaceJournal(context, backup.journal);
 }

@@ -5,8 +5,34 @@ import { selectJournal } from "../selectors";
 import { SCHEMA_VERSIONING, type BackupContext } from "./backupContext";
 
 export const RECOVERY_FILE_NAME = "recovery.json";
-export const UNDO_FILE_NAME = "undo-restore.json";
-export const SNAPSHOT_FILE_NAMES = [RECOVERY_FILE_NAME, UNDO_FILE_NAME];
+
+/** Undo files are ordered by sequence number, because the device's clock can be wrong. */
+const UNDO_FILE_PATTERN = /^undo-(\d+)\.json$/;
+
+function getSequenceNumber(undoFileName: string): number {
+  return Number(undoFileName.replace(UNDO_FILE_PATTERN, "$1"));
+}
+
+/** Lists the files that hold replaced journals, newest first. */
+export async function listUndoFiles({ fileStore }: BackupContext): Promise<string[]> {
+  return (await fileStore.listDocuments())
+    .filter((fileName) => UNDO_FILE_PATTERN.test(fileName))
+    .sort((first, second) => getSequenceNumber(second) - getSequenceNumber(first));
+}
+
+export async function getNextUndoFileName(context: BackupContext): Promise<string> {
+  const [newestFileName] = await listUndoFiles(context);
+  return `undo-${newestFileName ? getSequenceNumber(newestFileName) + 1 : 1}.json`;
+}
+
+/** Lists the recovery copy and the undo files, newest first. */
+export async function listSnapshotFiles(context: BackupContext): Promise<string[]> {
+  const fileNames = await context.fileStore.listDocuments();
+  return [
+    ...fileNames.filter((fileName) => fileName === RECOVERY_FILE_NAME),
+    ...(await listUndoFiles(context)),
+  ];
+}
 
 /** Resolves with null if the file does not exist, and rejects if it is unreadable. */
 export async function readSnapshot(
@@ -24,11 +50,9 @@ export async function writeSnapshot(
 ): Promise<void> {
   if (store.getLoadStatus() !== "loaded") return;
 
-  const state = store.getCommittedState();
   const snapshot = {
     createdAt: clock.getNow().toISOString(),
-    lockEnabled: state.settings.lockEnabled,
-    journal: selectJournal(state),
+    journal: selectJournal(store.getCommittedState()),
   };
   await fileStore.writeDocument(
     fileName,
