@@ -89,9 +89,17 @@ export class DevController {
 
   /** Starts the app or brings it to the foreground with `url`, as a tap on a widget does. */
   openUrl(url: string): void {
-    const { appLifecycle, incomingLinks } = this.environment.fakes;
-    incomingLinks.openUrl(url);
-    appLifecycle.setState("active");
+    this.environment.fakes.incomingLinks.openUrl(url);
+    this.showApp();
+  }
+
+  tapReminder(): void {
+    this.environment.fakes.reminderScheduler.simulateTap();
+    this.showApp();
+  }
+
+  private showApp(): void {
+    this.environment.fakes.appLifecycle.setState("active");
     this.host.setAppPresence("foreground");
   }
 

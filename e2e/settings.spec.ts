@@ -20,3 +20,13 @@ test("the app lock hides every figure after a restart until the user unlocks", a
 
   await expect.poll(() => page.locator("body").ariaSnapshot()).toMatch(/\$\d/);
 });
+
+test("a hardware keyboard reaches no control behind the lock", async ({ app, page }) => {
+  await app.launch({
+    sample: "Typical",
+    settings: { lockEnabled: true },
+    options: { Authentication: "canceled" },
+  });
+
+  await expect(page.locator('[role=button][tabindex="0"]')).toHaveText([/Unlock$/]);
+});

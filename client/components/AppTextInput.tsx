@@ -6,6 +6,7 @@ import { isDarkTheme } from "@/constants/theme";
 import { getTextStyle, type TextVariant } from "@/constants/typography";
 import { useFontScale } from "@/context/DeviceSettingsContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsLocked } from "@/hooks/useIsLocked";
 
 export interface AppTextInputProps extends TextInputProps {
   "aria-label": string;
@@ -19,12 +20,14 @@ export function AppTextInput({
   ...props
 }: AppTextInputProps): ReactElement {
   const theme = useTheme();
+  const isLocked = useIsLocked();
   // `lineHeight` is omitted because it shifts a single-line input's text off center on iOS.
   const { fontFamily, fontSize } = getTextStyle(variant, useFontScale());
 
   return (
     <TextInput
       allowFontScaling={false}
+      readOnly={isLocked}
       keyboardAppearance={isDarkTheme(theme) ? "dark" : "light"}
       placeholderTextColor={theme.textSecondary}
       cursorColor={theme.accent}

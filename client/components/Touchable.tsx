@@ -8,15 +8,29 @@ import {
 } from "react-native";
 
 import { PRESSED_OPACITY } from "@/constants/layout";
+import { useIsLocked } from "@/hooks/useIsLocked";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A pressable area that dims while pressed, for rows, chips and cards. */
-export function Touchable({ role = "button", style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  role = "button",
+  disabled,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  // A hardware keyboard can reach a control behind the lock screen.
+  const isLocked = useIsLocked();
+
   return (
-    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+    <Pressable
+      role={role}
+      disabled={disabled || isLocked}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
   );
 }
 

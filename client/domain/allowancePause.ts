@@ -1,9 +1,7 @@
 import { addDays, type DateRange, type IsoDate } from "./dates";
-import { areSettingsEqual, getHistoryBefore, pickSettings } from "./listSettings";
+import { getHistoryBefore, pickSettings } from "./listSettings";
 import { getSettingsRange, getSettingsRanges, type SettingsRange } from "./periods";
 import type { ListSettings, MoneyList } from "./schemas/list";
-
-// A pause is a `settingsHistory` item that equals the settings after it, but has no allowance.
 
 export interface AllowancePause {
   startDate: IsoDate;
@@ -23,7 +21,10 @@ function removeAllowance(settings: ListSettings): ListSettings {
 /** Returns `list` without allowances from `startDate` to `endDate`. Later ranges keep their dates. */
 export function pauseAllowance(list: MoneyList, { startDate, endDate }: DateRange): MoneyList {
   const { settings } = getSettingsRange(list, addDays(endDate, 1));
-  const pauseItems = settings.allowanceMinor > 0 ? [{ ...removeAllowance(settings), endDate }] : [];
+  const pauseItems =
+    settings.allowanceMinor > 0
+      ? [{ ...removeAllowance(settings), endDate, isPause: true as const }]
+      : [];
   return {
     ...list,
     settingsHistory: [
@@ -36,16 +37,10 @@ export function pauseAllowance(list: MoneyList, { startDate, endDate }: DateRang
 
 /** Returns the pause that has not ended by `today`, or null. */
 export function findAllowancePause(list: MoneyList, today: IsoDate): AllowancePause | null {
+  const index = list.settingsHistory.findLastIndex((item) => item.isPause && item.endDate >= today);
+  if (index === -1) return null;
   const ranges = getSettingsRanges(list);
-  // The first range is excluded, because a list can be created with an allowance of 0.
-  for (let index = ranges.length - 2; index > 0 && ranges[index].endDate >= today; index--) {
-    const { startDate, settings } = ranges[index];
-    const resumedRange = ranges[index + 1];
-    if (areSettingsEqual(settings, removeAllowance(resumedRange.settings))) {
-      return { startDate, resumedRange };
-    }
-  }
-  return null;
+  return { startDate: ranges[index].startDate, resumedRange: ranges[index + 1] };
 }
 
 /** Returns the first day after the current pause, or null without one. */

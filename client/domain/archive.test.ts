@@ -2,6 +2,7 @@ import { buildList } from "@test/builders";
 
 import { archiveList, unarchiveList } from "./archive";
 import { getListSummary } from "./ledger";
+import { getPendingChange } from "./listChanges";
 
 const archivedList = archiveList(buildList(), "2027-01-13");
 
@@ -31,4 +32,10 @@ it("pays no first allowance to a list that started while archived", () => {
   const list = unarchiveList(archiveList(buildList(), "2027-01-01"), "2027-01-13");
 
   expect(getListSummary(list, [], "2027-01-18").remainingMinor).toBe(2000);
+});
+
+it("leaves no pending change on a list that started while archived", () => {
+  const list = unarchiveList(archiveList(buildList(), "2027-01-01"), "2027-01-13");
+
+  expect(getPendingChange(list, "2027-01-13")).toBeNull();
 });

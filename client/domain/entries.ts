@@ -46,3 +46,8 @@ export function compareEntries(first: Entry, second: Entry): number {
 export function filterEntriesByRange(entries: readonly Entry[], range: DateRange): Entry[] {
   return entries.filter((entry) => isInRange(entry.date, range));
 }
+
+export function getReferencedJarIds({ jarId, fromJarId, toJarId, allocations }: Entry): string[] {
+  const allocatedJarIds = allocations?.map((allocation) => allocation.jarId) ?? [];
+  return [jarId, fromJarId, toJarId, ...allocatedJarIds].filter((id) => id !== null);
+}

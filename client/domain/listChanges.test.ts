@@ -148,6 +148,14 @@ describe("a pending change", () => {
     expect(cancelPendingChange(pendingList, "2027-01-15")).toEqual(buildList());
   });
 
+  it("includes a raise from an allowance of 0", () => {
+    const stoppedList = editList(buildList(), { allowanceMinor: 0 }, "2027-01-14");
+
+    const list = editList(stoppedList, {}, "2027-01-14", "2027-01-18");
+
+    expect(getPendingChange(list, "2027-01-14")?.startDate).toBe("2027-01-18");
+  });
+
   it("is discarded by another change of settings", () => {
     const list = editList(pendingList, { resetWeekday: 2 }, "2027-01-15");
 

@@ -29,8 +29,8 @@ export function isSameInterval(first: Schedule, second: Schedule): boolean {
 export function getHistoryBefore(list: MoneyList, date: IsoDate): MoneyList["settingsHistory"] {
   return getSettingsRanges(list)
     .filter(({ startDate }) => startDate < date)
-    .map(({ settings, endDate }) => ({
-      ...pickSettings(settings),
+    .map(({ endDate }, index) => ({
+      ...(list.settingsHistory.at(index) ?? pickSettings(list)),
       endDate: getEarlierDate(endDate, addDays(date, -1)),
     }));
 }

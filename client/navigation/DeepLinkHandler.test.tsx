@@ -122,6 +122,25 @@ it("keeps a half-typed entry through a repeated, a malformed and another list's 
   expect((await app.readJournal()).entries).toMatchObject([{ listId: LIST_ID, amountMinor: 420 }]);
 });
 
+it("replaces an untouched form, so that its date is today", async () => {
+  const app = await launchApp(`${LIST_URL}/add`);
+  await app.setToday("2027-01-15");
+
+  await app.openUrl(`${LIST_URL}/add`);
+
+  expectText("Today");
+});
+
+it("asks about a half-typed entry when archiving a linked list would close it", async () => {
+  const app = await launchApp(`${LIST_URL}/add`);
+  await typeAmount("7");
+  await app.openUrl(`tuckjar://list/${SECOND_LIST_ID}`);
+
+  await press("Edit list", "Archive list", "Archive");
+
+  expectText("Leave without saving?");
+});
+
 it("keeps onboarding behind a link on a fresh install", async () => {
   await launchApp("tuckjar://quotes", { journal: undefined });
 

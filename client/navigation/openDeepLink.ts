@@ -9,7 +9,8 @@ import type { MoneyList } from "@/domain/schemas/list";
 import type { RootState } from "@/store/rootReducer";
 import { selectActiveLists, selectList } from "@/store/selectors";
 
-import { isFormRoute, navigationRef, type RootStackParamList } from "./routes";
+import { hasUnsavedChanges } from "./editorNavigation";
+import { navigationRef, type RootStackParamList } from "./routes";
 
 type RouteName = keyof RootStackParamList;
 type Destination = { name: RouteName; params?: { listId: string } } | { errorMessage: string };
@@ -48,12 +49,12 @@ export function openDeepLink(link: DeepLink, state: RootState, today: IsoDate): 
     "name" in destination &&
     topRoute?.name === destination.name &&
     shallowEqual(topRoute.params, destination.params);
-  if (isAlreadyOpen) return;
+  const mustKeepScreens = routes.some(
+    (route) => route.name === "Onboarding" || hasUnsavedChanges(route),
+  );
+  if (mustKeepScreens && isAlreadyOpen) return;
 
-  // A link opens above a form, because closing the form would lose its input.
-  if (!routes.some(isFormRoute)) {
-    navigationRef.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
-  }
+  if (!mustKeepScreens) navigationRef.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
   if ("name" in destination) {
     navigationRef.dispatch(StackActions.push(destination.name, destination.params));
   } else {

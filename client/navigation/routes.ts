@@ -21,34 +21,27 @@ export type TabParamList = {
   Lessons: undefined;
 };
 
-/** Routes that can hold unsaved input. An editor creates a record when that record's id is omitted. */
-type FormParamList = {
+/** An editor creates a record when that record's id is omitted. */
+export type RootStackParamList = {
   Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
+  ListDetail: { listId: string };
   ListEditor: { listId: string } | undefined;
   /** `listEditor` is set when that screen is underneath. A save then closes both. */
   ResetPreview: { editedList: MoneyList; listEditor?: { isPinned: boolean } };
+  Jars: { listId: string };
   JarPlanEditor: { listId: string; plan: ActiveJarPlan };
 
   EntryEditor: { listId: string; entryId?: string; preset?: EntryPreset };
   CheckPurchase: { listId: string };
   MatchWallet: { listId: string };
-
-  GoalEditor: { goalId: string } | undefined;
-  ContributionEditor: { goalId: string; contributionId?: string; type?: ContributionType };
-
-  BillEditor: { billId: string } | undefined;
-};
-
-export type RootStackParamList = FormParamList & {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-
-  ListDetail: { listId: string };
   History: { listId: string };
-  Jars: { listId: string };
 
   /** `isJustReached` plays the celebration. */
   GoalDetail: { goalId: string; isJustReached?: boolean };
+  GoalEditor: { goalId: string } | undefined;
+  ContributionEditor: { goalId: string; contributionId?: string; type?: ContributionType };
 
   SavingIdeas: undefined;
   Reader: { contentId: string };
@@ -65,30 +58,13 @@ export type RootStackParamList = FormParamList & {
 
   PlusTools: undefined;
   Bills: undefined;
+  BillEditor: { billId: string } | undefined;
   Forecast: undefined;
   YearInView: undefined;
   /** The Calendar as a pushed screen, so that Back returns to Year in View. */
   CalendarMonth: TabParamList["Calendar"];
   MoneyStory: undefined;
 };
-
-/** A record, so that the compiler reports a key of `FormParamList` that is missing here. */
-const FORM_ROUTES: Record<keyof FormParamList, true> = {
-  Onboarding: true,
-  ListEditor: true,
-  ResetPreview: true,
-  JarPlanEditor: true,
-  EntryEditor: true,
-  CheckPurchase: true,
-  MatchWallet: true,
-  GoalEditor: true,
-  ContributionEditor: true,
-  BillEditor: true,
-};
-
-export function isFormRoute(route: { name: string }): boolean {
-  return route.name in FORM_ROUTES;
-}
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -13,6 +13,7 @@ import {
   GOAL_ID,
   LIST_ID,
   SECOND_LIST_ID,
+  SPEND_JAR_ID,
 } from "@test/builders";
 import { buildRootState } from "@test/stores";
 
@@ -74,6 +75,12 @@ it("deletes a list's entries, jars, bills and pin with it", () => {
 
 it("rejects an entry for a deleted list", () => {
   expect(() => applyActions({}, listDeleted(LIST_ID), entrySaved(purchase))).toThrow(
+    "does not exist",
+  );
+});
+
+it("rejects an entry for a jar that does not exist", () => {
+  expect(() => applyActions({}, entrySaved(buildPurchase({ jarId: SPEND_JAR_ID })))).toThrow(
     "does not exist",
   );
 });

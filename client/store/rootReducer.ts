@@ -1,5 +1,7 @@
 import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
 
+import { getReferencedJarIds } from "@/domain/entries";
+import type { Entry } from "@/domain/schemas/entry";
 import type { Journal } from "@/domain/schemas/journal";
 import type { Settings } from "@/domain/schemas/settings";
 
@@ -50,6 +52,11 @@ function assertParentExists(parents: readonly { id: string }[], parentId: string
     throw new Error(`parentId ${parentId} does not exist`);
 }
 
+function assertEntryReferences({ lists, jars }: RootState, entry: Entry): void {
+  assertParentExists(lists, entry.listId);
+  getReferencedJarIds(entry).forEach((jarId) => assertParentExists(jars, jarId));
+}
+
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (stateRolledBack.match(action)) return action.payload;
 
@@ -57,8 +64,8 @@ export function rootReducer(state: RootState | undefined, action: UnknownAction)
   if (journalReplaced.match(action)) {
     return buildState(action.payload, { ...nextState.settings, ...action.payload.preferences });
   }
-  // An undo can arrive after the record's parent was deleted.
-  if (entrySaved.match(action)) assertParentExists(nextState.lists, action.payload.listId);
+  // An undo or an open form can outlive the record's parent.
+  if (entrySaved.match(action)) assertEntryReferences(nextState, action.payload);
   if (contributionSaved.match(action)) assertParentExists(nextState.goals, action.payload.goalId);
   return nextState;
 }

@@ -1,5 +1,6 @@
 import { shallowEqual } from "react-redux";
 
+import { showToast } from "@/components/Toast";
 import type { IsoDate } from "@/domain/dates";
 import type { Locale } from "@/domain/locale";
 import type { Services } from "@/services";
@@ -35,6 +36,11 @@ export function startWidgetSync(
     widgetPublisher.publishSnapshot(buildWidgetSnapshot(state, today, locale)).catch(() => {
       // The next commit or lifecycle event retries.
       publishedInputs = [];
+      if (state.settings.lockEnabled)
+        showToast({
+          tone: "error",
+          message: "Your widgets didn’t update, so they may still show amounts.",
+        });
     });
   }
 

@@ -52,7 +52,7 @@ function Controls({ controller }: { controller: DevController }): ReactElement {
       <Section title="App">
         <Chip label="Leave and return" onPress={() => controller.simulateLeaveAndReturn()} />
         <Chip label="Show the widgets" onPress={() => controller.showLauncher()} />
-        <Chip label="Tap a reminder" onPress={() => fakes.reminderScheduler.simulateTap()} />
+        <Chip label="Tap a reminder" onPress={() => controller.tapReminder()} />
       </Section>
       {options.listOptions().map(({ name, choices, value }) => (
         <Section key={name} title={name}>

@@ -36,7 +36,13 @@ const listFieldsSchema = listSettingsSchema.extend({
   startDate: dateSchema,
   coverageNote: noteSchema,
   /** Superseded settings, in strictly increasing `endDate` order. */
-  settingsHistory: z.array(listSettingsSchema.extend({ endDate: dateSchema })),
+  settingsHistory: z.array(
+    listSettingsSchema.extend({
+      endDate: dateSchema,
+      /** Marks the zero-allowance range that unarchiving adds. */
+      isPause: z.literal(true).optional(),
+    }),
+  ),
   jarPlan: z.enum(["none", "three", "five"]),
   /** Superseded jar plans. `percentByJarId` is null for a range without a plan. */
   jarPlanHistory: z.array(

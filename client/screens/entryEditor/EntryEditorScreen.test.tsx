@@ -127,6 +127,15 @@ describe("leaving", () => {
     expectText("$5");
   });
 
+  it("keeps a draft while the date moves back before the list's start", async () => {
+    const app = await openEditor({ lists: [buildList({ startDate: "2027-01-14" })] });
+    await press("5");
+
+    await app.setToday("2027-01-13");
+
+    expectText("$5");
+  });
+
   it("discards a changed form on request", async () => {
     const app = await openEditor();
 

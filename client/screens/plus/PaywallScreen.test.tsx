@@ -27,6 +27,15 @@ describe("a purchase", () => {
     expectText("What this assumes");
   });
 
+  it("confirms the payment when its status cannot be saved", async () => {
+    const app = await renderApp({ journal, route: ["Paywall"] });
+    await app.setOption("Storage", "writes fail");
+
+    await press(START_PLUS);
+
+    expectText(/^Plus is paid for/);
+  });
+
   it("requests the selected plan", async () => {
     const app = await renderApp({ journal, route: ["Paywall"] });
     const purchase = jest.spyOn(app.services.billing, "purchase");

@@ -48,7 +48,7 @@ export function usePurchaseActions(): PurchaseActions {
       timeoutMessage: "The store is taking a while. If it finds your Plus, it unlocks by itself.",
       async callStore() {
         const status = await runExternalActivity(() => billing.restore());
-        await saveStatus(status);
+        if (!(await saveStatus(status)) && status.active) return null;
         return status.active
           ? { tone: "success", message: "Your Plus is restored." }
           : {

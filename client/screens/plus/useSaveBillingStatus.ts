@@ -1,12 +1,13 @@
 import { useCallback } from "react";
 import { shallowEqual } from "react-redux";
 
+import { showToast } from "@/components/Toast";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useChangeSettings } from "@/hooks/useSettings";
 import type { BillingStatus } from "@/services/billing";
 
-/** Returns a function that commits the store's status, if it differs from the stored one. */
-export function useSaveBillingStatus(): (status: BillingStatus) => Promise<void> {
+/** Returns a function that commits the store's status if it changed, and resolves with false on failure. */
+export function useSaveBillingStatus(): (status: BillingStatus) => Promise<boolean> {
   const store = useAppStore();
   const changeSettings = useChangeSettings();
 
@@ -18,8 +19,15 @@ export function useSaveBillingStatus(): (status: BillingStatus) => Promise<void>
         plusExpiresAt: expiresAt,
         hasHadPlus: hasHadPlus || active || expiresAt !== null,
       };
-      if (shallowEqual(changes, { plusActive, plusExpiresAt, hasHadPlus })) return;
-      await changeSettings(changes);
+      if (shallowEqual(changes, { plusActive, plusExpiresAt, hasHadPlus })) return true;
+      const isSaved = await changeSettings(changes);
+      if (!isSaved && active) {
+        showToast({
+          tone: "error",
+          message: "Plus is paid for. Free up some space on your phone, then reopen Tuckjar.",
+        });
+      }
+      return isSaved;
     },
     [changeSettings, store],
   );

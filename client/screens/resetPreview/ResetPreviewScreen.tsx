@@ -61,8 +61,9 @@ function ResetPreviewContent({
   };
 
   async function handleSave(): Promise<void> {
+    const screenCount = listEditor ? 2 : 1;
     if (await saveList(editedList, listEditor?.isPinned))
-      finishEditing(StackActions.pop(listEditor ? 2 : 1));
+      finishEditing(StackActions.pop(screenCount), screenCount);
   }
 
   return (

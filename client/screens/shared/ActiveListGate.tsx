@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -7,6 +7,7 @@ import { Accent } from "@/components/Headline";
 import { Mascot } from "@/components/Mascot";
 import { Screen } from "@/components/Screen";
 import { useToday } from "@/context/TodayContext";
+import { getLaterDate } from "@/domain/dates";
 import { formatShortDate } from "@/domain/format/dateFormat";
 import { getListStatus } from "@/domain/ledger";
 import type { MoneyList } from "@/domain/schemas/list";
@@ -57,10 +58,13 @@ function InactiveListScreen({ list }: { list: MoneyList }): ReactElement {
 /** `ListGate` for screens that change money. It also stops archived and not yet started lists. */
 export function ActiveListGate({ listId, children }: ListGateProps): ReactElement {
   const today = useToday();
+  // The date can move back after traveling west, which must not unmount an open form.
+  const [openingDate] = useState(today);
+
   return (
     <ListGate listId={listId}>
       {(list) =>
-        getListStatus(list, today) === "active" ? (
+        getListStatus(list, getLaterDate(today, openingDate)) === "active" ? (
           children(list)
         ) : (
           <InactiveListScreen list={list} />
