@@ -1,5 +1,6 @@
 import { sumValues } from "../arithmetic";
 import { isInRange, type DateRange, type IsoDate } from "../dates";
+import { getReferencedJarIds } from "../entries";
 import { getPlanJars, JAR_COUNT_BY_PLAN } from "../jars";
 import type { CollectionName } from "./collections";
 import { formatRecordProblem } from "./recordProblem";
@@ -48,8 +49,8 @@ function getDateProblem(dates: readonly (IsoDate | null)[]): string | null {
     : DATE_PROBLEM;
 }
 
-function containsJarIds(jars: readonly Jar[], jarIds: readonly (string | null)[]): boolean {
-  return jarIds.every((jarId) => jarId === null || jars.some(({ id }) => id === jarId));
+function containsJarIds(jars: readonly Jar[], jarIds: readonly string[]): boolean {
+  return jarIds.every((jarId) => jars.some(({ id }) => id === jarId));
 }
 
 function getListProblem(list: MoneyList, index: JournalIndex): string | null {
@@ -75,8 +76,7 @@ function getEntryProblem(entry: Entry, index: JournalIndex): string | null {
   const jars = index.jarsByListId.get(entry.listId);
   if (!jars) return MISSING_LIST_PROBLEM;
 
-  const allocatedJarIds = entry.allocations?.map(({ jarId }) => jarId) ?? [];
-  if (!containsJarIds(jars, [entry.jarId, entry.fromJarId, entry.toJarId, ...allocatedJarIds]))
+  if (!containsJarIds(jars, getReferencedJarIds(entry)))
     return "uses a jar that its list doesn’t have";
   if (entry.billId !== null && !index.billIds.has(entry.billId))
     return "pays a bill that’s missing";
