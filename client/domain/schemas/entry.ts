@@ -8,29 +8,30 @@ import {
   idSchema,
   noteSchema,
   photoRefSchema,
+  referenceSchema,
   timestampSchema,
 } from "./fields";
 
 export const ENTRY_TYPES = ["purchase", "topup", "note", "transfer"] as const;
 export const PARTS = ["essentials", "fun", "later"] as const;
 
-const allocationSchema = z.object({ jarId: idSchema, amountMinor: amountSchema });
+const allocationSchema = z.object({ jarId: referenceSchema, amountMinor: amountSchema });
 
 const entryFieldsSchema = z.object({
   id: idSchema,
-  listId: idSchema,
+  listId: referenceSchema,
   type: z.enum(ENTRY_TYPES),
   amountMinor: amountSchema,
   date: dateSchema,
   part: z.enum(PARTS).nullable(),
-  jarId: idSchema.nullable(),
-  fromJarId: idSchema.nullable(),
-  toJarId: idSchema.nullable(),
+  jarId: referenceSchema.nullable(),
+  fromJarId: referenceSchema.nullable(),
+  toJarId: referenceSchema.nullable(),
   /** Unsigned shares of `amountMinor`, fixed at save time. Mutually exclusive with `jarId`. */
   allocations: z.array(allocationSchema).nullable(),
   /** An adjustment changes the remaining amount and never counts as spending. */
   isAdjustment: z.boolean(),
-  billId: idSchema.nullable(),
+  billId: referenceSchema.nullable(),
   billDueDate: dateSchema.nullable(),
   note: noteSchema,
   photoRefs: z.array(photoRefSchema).max(MAX_PHOTOS_PER_ENTRY),

@@ -35,7 +35,13 @@ it("reuses the pages after a deletion", () => {
 
   const pages = paginateRecords(records.slice(1), committedPages, createPage);
 
-  expect(pages.map((page) => committedPages.includes(page))).toEqual([false, true, true]);
+  expect(pages.map((page) => committedPages.includes(page))).toEqual([
+    false,
+    true,
+    true,
+    true,
+    true,
+  ]);
 });
 
 it("merges records that are appended one at a time", () => {
@@ -47,5 +53,5 @@ it("merges records that are appended one at a time", () => {
     [],
   );
 
-  expect(pages.map((page) => page.records.length)).toEqual([50, 50, 20]);
+  expect(pages.map((page) => page.records.length)).toEqual([32, 32, 32, 24]);
 });

@@ -1,5 +1,5 @@
 /** Bounds the bytes that one changed record causes to be written. */
-const MAX_PAGE_LENGTH = 100;
+const MAX_PAGE_LENGTH = 64;
 
 /** A shorter page is merged with the new records after it, so that appends do not fragment a shard. */
 const MIN_PAGE_LENGTH = MAX_PAGE_LENGTH / 2;

@@ -1,12 +1,15 @@
 import { parsePage, serializeIndex, serializePage } from "./rowFormat";
 
-it.each(["", "x"])("splits a large page between surrogate pairs (prefix %j)", (prefix) => {
-  const page = { shardName: "lists", records: [prefix + "🧋".repeat(400_000)] };
+it.each(["", "x"])(
+  "keeps surrogate pairs intact across the rows of a page (prefix %j)",
+  (prefix) => {
+    const page = { shardName: "lists", records: [prefix + "🧋".repeat(400_000)] };
 
-  const storedValues = serializePage(page).map((value) => Buffer.from(value).toString());
+    const storedValues = serializePage(page).map((value) => Buffer.from(value).toString());
 
-  expect(parsePage(storedValues)).toEqual(page);
-});
+    expect(parsePage(storedValues)).toEqual(page);
+  },
+);
 
 it("keeps every row under 1 MB", () => {
   const rowValues = serializePage({ shardName: "lists", records: ["語".repeat(1_000_000)] });

@@ -4,8 +4,8 @@ export const KEY_PREFIX = "tuckjar:journal:";
 export const INDEX_KEY = `${KEY_PREFIX}index`;
 const ROW_KEY_PREFIX = `${KEY_PREFIX}row:`;
 
-/** At 3 UTF-8 bytes per code unit a row stays under 1 MB. Android cannot read a row above 2 MB. */
-const MAX_ROW_LENGTH = 300_000;
+/** Rows are ASCII, so this is also their size. Android cannot read a row above 2 MB. */
+const MAX_ROW_LENGTH = 900_000;
 
 /** iOS moves a value of up to 1,024 characters from its file to the manifest, non-atomically. */
 const MIN_INDEX_LENGTH = 1_025;
@@ -45,18 +45,20 @@ export function parseIndex(text: string): StorageIndex {
   return indexSchema.parse(JSON.parse(text));
 }
 
-/** Returns the page's row values. A split never separates a surrogate pair. */
+/** One non-ASCII character would make a whole row a two-byte string, which is slower to load. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[^ -~]/g,
+    (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
+}
+
+/** Returns the page's row values. */
 export function serializePage(page: PageContent): string[] {
-  const text = JSON.stringify(page);
-  const rowValues: string[] = [];
-  let startIndex = 0;
-  while (startIndex < text.length) {
-    let endIndex = startIndex + MAX_ROW_LENGTH;
-    if ((text.codePointAt(endIndex - 1) ?? 0) > 0xffff) endIndex += 1;
-    rowValues.push(text.slice(startIndex, endIndex));
-    startIndex = endIndex;
-  }
-  return rowValues;
+  const text = escapeNonAscii(JSON.stringify(page));
+  return Array.from({ length: Math.ceil(text.length / MAX_ROW_LENGTH) }, (_, rowIndex) =>
+    text.slice(rowIndex * MAX_ROW_LENGTH, (rowIndex + 1) * MAX_ROW_LENGTH),
+  );
 }
 
 export function parsePage(rowValues: readonly string[]): PageContent {
