@@ -47,6 +47,9 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
+  // A worker retains the module graph of each screen test file, which slows its garbage collection.
+  workerIdleMemoryLimit: "700MB",
   testTimeout: 60_000,
   projects: [
     {
