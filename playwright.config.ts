@@ -11,7 +11,7 @@ export default defineConfig<AppOptions>({
   outputDir: "build/test-results",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "100%",
+  workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: "dot",
