@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { removeUnusedFiles } from "@/store/backup/fileCleanup";
+import { removeUnusedPhotos } from "@/store/backup/photoCleanup";
 import { startRecoveryCopySync } from "@/store/backup/recoveryCopySync";
 
 import { useBackupContext } from "../backup/useBackupContext";
@@ -15,6 +15,6 @@ export function useFileMaintenance(): void {
 
   useEffect(() => {
     // A failure only leaves unused files, which the next launch removes.
-    removeUnusedFiles(context).catch(() => undefined);
+    removeUnusedPhotos(context).catch(() => undefined);
   }, [context]);
 }

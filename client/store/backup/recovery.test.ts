@@ -4,7 +4,7 @@ import { buildJournal, buildList, buildPurchase } from "@test/builders";
 
 import { openJournalStore } from "../journalStore";
 import { SCHEMA_VERSIONING } from "./backupContext";
-import { removeUnusedFiles } from "./fileCleanup";
+import { removeUnusedPhotos } from "./photoCleanup";
 import { eraseJournal, findPendingRecovery, recoverFromBackup } from "./recovery";
 import { replaceJournal } from "./restore";
 import { listSnapshotFiles } from "./snapshots";
@@ -50,7 +50,7 @@ it("keeps the photos of a recovery copy that was unreadable during a restore", a
   await recoverFromBackup(context, BACKUP, SETTINGS);
   context.options.setOption("Files", "work");
 
-  await removeUnusedFiles(context);
+  await removeUnusedPhotos(context);
 
   expect(await context.photoStore.readBase64("lost.jpg")).toBe(JPEG_BASE64);
 });

@@ -7,7 +7,7 @@ import { createSeededStorage, readStoredJournal } from "@test/stores";
 
 import { openJournalStore } from "../journalStore";
 import { SCHEMA_VERSIONING } from "./backupContext";
-import { removeUnusedFiles } from "./fileCleanup";
+import { removeUnusedPhotos } from "./photoCleanup";
 import { readBackupFile, replaceJournal, restoreBackup } from "./restore";
 import { readSnapshot, RECOVERY_FILE_NAME } from "./snapshots";
 import { readUndoSnapshots } from "./undoFiles";
@@ -29,7 +29,7 @@ async function openOldJournal(platform?: StoragePlatform) {
 
 /** Relaunches, asserts that every photo of the stored journal exists, and returns that journal. */
 async function reopenJournal(context: Awaited<ReturnType<typeof openOldJournal>>) {
-  await removeUnusedFiles({ ...context, store: await openJournalStore(context.storage.clone()) });
+  await removeUnusedPhotos({ ...context, store: await openJournalStore(context.storage.clone()) });
   const journal = await readStoredJournal(context.storage);
   for (const photoRef of getPhotoRefs(journal))
     expect(await context.photoStore.readBase64(photoRef)).not.toBeNull();

@@ -13,11 +13,15 @@ function getSequenceNumber(undoFileName: string): number {
   return Number(undoFileName.replace(UNDO_FILE_PATTERN, "$1"));
 }
 
-/** Lists the files that hold replaced journals, newest first. */
-export async function listUndoFiles({ fileStore }: BackupContext): Promise<string[]> {
-  return (await fileStore.listDocuments())
+function selectUndoFiles(fileNames: readonly string[]): string[] {
+  return fileNames
     .filter((fileName) => UNDO_FILE_PATTERN.test(fileName))
     .sort((first, second) => getSequenceNumber(second) - getSequenceNumber(first));
+}
+
+/** Lists the files that hold replaced journals, newest first. */
+export async function listUndoFiles({ fileStore }: BackupContext): Promise<string[]> {
+  return selectUndoFiles(await fileStore.listDocuments());
 }
 
 export async function getNextUndoFileName(context: BackupContext): Promise<string> {
@@ -30,7 +34,7 @@ export async function listSnapshotFiles(context: BackupContext): Promise<string[
   const fileNames = await context.fileStore.listDocuments();
   return [
     ...fileNames.filter((fileName) => fileName === RECOVERY_FILE_NAME),
-    ...(await listUndoFiles(context)),
+    ...selectUndoFiles(fileNames),
   ];
 }
 

@@ -6,7 +6,7 @@ import { createSeededStorage } from "@test/stores";
 import { listDeleted } from "../actions";
 import { commitActions, openJournalStore } from "../journalStore";
 import type { BackupContext } from "./backupContext";
-import { removeUnusedFiles } from "./fileCleanup";
+import { removeUnusedPhotos } from "./photoCleanup";
 import { RECOVERY_FILE_NAME, writeSnapshot } from "./snapshots";
 
 const ALL_REFS = ["cover.jpg", "entry.jpg", "unused.jpg"];
@@ -29,7 +29,7 @@ async function listPhotoRefs({ photoStore }: BackupContext) {
 it("removes only the photos that nothing refers to", async () => {
   const context = await openJournal();
 
-  await removeUnusedFiles(context);
+  await removeUnusedPhotos(context);
 
   expect(await listPhotoRefs(context)).toEqual(USED_REFS);
 });
@@ -41,7 +41,7 @@ it.each([RECOVERY_FILE_NAME, "undo-1.json"])(
     await writeSnapshot(context, fileName);
     await context.store.dispatch(commitActions([listDeleted(LIST_ID)]));
 
-    await removeUnusedFiles(context);
+    await removeUnusedPhotos(context);
 
     expect(await listPhotoRefs(context)).toEqual(USED_REFS);
   },
@@ -53,7 +53,7 @@ it("keeps the photos of an undo file after the clock advances a year", async () 
   await context.store.dispatch(commitActions([listDeleted(LIST_ID)]));
   context.clock.setNow(new Date(2028, 0, 14, 12));
 
-  await removeUnusedFiles(context);
+  await removeUnusedPhotos(context);
 
   expect(await listPhotoRefs(context)).toEqual(USED_REFS);
 });
@@ -62,7 +62,7 @@ it("removes nothing while a snapshot is unreadable", async () => {
   const context = await openJournal();
   await context.fileStore.writeDocument(RECOVERY_FILE_NAME, "{");
 
-  await expect(removeUnusedFiles(context)).rejects.toMatchObject({ code: "truncated" });
+  await expect(removeUnusedPhotos(context)).rejects.toMatchObject({ code: "truncated" });
 
   expect(await listPhotoRefs(context)).toEqual(ALL_REFS);
 });
@@ -70,7 +70,7 @@ it("removes nothing while a snapshot is unreadable", async () => {
 it("removes nothing while storage is empty", async () => {
   const context = { ...(await openJournal()), store: await openJournalStore(new MockStorage()) };
 
-  await removeUnusedFiles(context);
+  await removeUnusedPhotos(context);
 
   expect(await listPhotoRefs(context)).toEqual(ALL_REFS);
 });

@@ -10,7 +10,7 @@ import { listSnapshotFiles, readSnapshot } from "./snapshots";
  * it rejects before removing any. Call it only at launch, when no draft or undoable deletion can
  * refer to a photo.
  */
-export async function removeUnusedFiles(context: BackupContext): Promise<void> {
+export async function removeUnusedPhotos(context: BackupContext): Promise<void> {
   const { store, photoStore } = context;
   if (store.getLoadStatus() !== "loaded") return;
 
@@ -20,6 +20,7 @@ export async function removeUnusedFiles(context: BackupContext): Promise<void> {
     getPhotoRefs(journal).forEach((photoRef) => unusedRefs.delete(photoRef));
 
   if (unusedRefs.size > 0) retainPhotos(selectJournal(store.getCommittedState()));
+  if (unusedRefs.size === 0) return;
   for (const fileName of await listSnapshotFiles(context)) {
     const snapshot = unusedRefs.size > 0 && (await readSnapshot(context, fileName));
     if (snapshot) retainPhotos(snapshot.journal);
