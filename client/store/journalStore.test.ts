@@ -83,6 +83,11 @@ describe.each<[string, (storage: MockStorage) => void, string]>([
   ["a missing index", (storage) => storage.rows.delete(INDEX_KEY), "unreadable"],
   ["a truncated index", (storage) => storage.rows.set(INDEX_KEY, '{"version":1'), "unreadable"],
   ["a missing row", (storage) => storage.rows.delete(findEntryRow(storage)[0]), "unreadable"],
+  [
+    "a corrupt list id",
+    (storage) => editEntryRow(storage, '"listId":"0', '"listId":"1'),
+    "unreadable",
+  ],
   ["a corrupt byte", (storage) => editEntryRow(storage, "[", "\0"), "unreadable"],
   ["an invalid date", (storage) => editEntryRow(storage, "2027-01-05", "2027-02-30"), "unreadable"],
   [

@@ -4,7 +4,7 @@ import { isCurrencyCode } from "../currencies";
 import { MAX_AMOUNT_MINOR, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../limits";
 
 export const idSchema = z.guid();
-/** The id of another record. It is valid only if that record exists, so no pattern is matched. */
+/** An entry's reference to another record. Matching the id pattern on each one slows the launch. */
 export const referenceSchema = z.string().length(36);
 export const dateSchema = z.iso.date();
 export const timestampSchema = z.iso.datetime();

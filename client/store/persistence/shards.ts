@@ -44,6 +44,13 @@ export function mergeShards(shards: Shards): VersionedData {
   return { ...collections, preferences: settings?.[0] };
 }
 
+/** No screen or backup would include an entry whose `listId` is corrupt. */
+function assertEntryListsExist({ lists, entries }: RootState): void {
+  const listIds = new Set(lists.map(({ id }) => id));
+  const unknownListId = Object.keys(entries).find((listId) => !listIds.has(listId));
+  if (unknownListId) throw new Error(`An entry has listId ${unknownListId}, which does not exist`);
+}
+
 /**
  * Returns the records themselves, because `ShardStorage` detects unchanged ones by reference. Entries
  * are validated separately, because a compiled schema copies its input when it is nested.
@@ -56,7 +63,9 @@ export function parseState(data: VersionedData): RootState {
   ) {
     throw storedDataSchema.safeParse(data).error;
   }
-  return buildState({ ...otherData, entries }, otherData.preferences);
+  const state = buildState({ ...otherData, entries }, otherData.preferences);
+  assertEntryListsExist(state);
+  return state;
 }
 
 /** Throws unless a later load would accept `records`. */
