@@ -17,3 +17,6 @@ defineScene("home-overspent", {
   journal: { lists: [buildList()], entries: [buildPurchase({ amountMinor: 4100 })] },
 });
 defineScene("home-not-started", { journal: { lists: [buildList({ startDate: "2027-02-01" })] } });
+defineScene("home-only-archived", {
+  journal: { lists: [buildList({ archived: true, archivedDate: "2027-01-05" })] },
+});

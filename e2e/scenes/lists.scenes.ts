@@ -1,4 +1,5 @@
-import { buildId, LIST_ID, SECOND_LIST_ID } from "@test/builders";
+import { archiveList, unarchiveList } from "@/domain/archive";
+import { buildId, buildList, LIST_ID, SECOND_LIST_ID } from "@test/builders";
 
 import { ARCHIVED_LIST_ID, NOT_STARTED_LIST_ID } from "../../dev/samples/edgeCaseJournal";
 import type { AppDriver } from "../support/AppDriver";
@@ -60,3 +61,8 @@ defineScene("reset-preview-monthly", { sample: "Typical" }, async (app) => {
   await app.page.getByRole("combobox").selectOption("10");
   await app.press("Done", "Save list");
 });
+defineScene(
+  "list-detail-allowance-paused",
+  { journal: { lists: [unarchiveList(archiveList(buildList(), "2027-01-05"), "2027-01-14")] } },
+  (app) => app.press(/^Pocket money,/),
+);
